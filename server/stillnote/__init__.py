@@ -1,0 +1,1 @@
+"""Stillnote API server."""
