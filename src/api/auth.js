@@ -1,0 +1,34 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * @param {Schemas['LoginRequest']} credentials
+ * @returns {Promise<Schemas['LoginResponse']>}
+ */
+export async function submitLogin(apiClient, credentials) {
+  const { data } = await apiClient.post('/auth/login', credentials);
+  return data;
+}
+
+/**
+ * @param {Schemas['MfaRequest']} secondFactor
+ * @returns {Promise<Schemas['MfaResponse']>}
+ */
+export async function submitSecondFactor(apiClient, secondFactor) {
+  const { data } = await apiClient.post('/auth/mfa', secondFactor);
+  return data;
+}
+
+/** @param {string} publicKey Base64 SPKI. */
+export async function registerBiometricKey(apiClient, publicKey) {
+  await apiClient.post('/auth/biometric-key', { publicKey });
+}
+
+/** @returns {Promise<Schemas['SessionResponse']>} */
+export async function fetchSession(apiClient) {
+  const { data } = await apiClient.get('/auth/session');
+  return data;
+}
+
+export async function submitLogout(apiClient) {
+  await apiClient.post('/auth/logout');
+}

@@ -1,0 +1,4 @@
+/** '1 note', '3 notes' */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
