@@ -1,0 +1,10 @@
+/** The transcript line for each reason that a recording pauses without a tap. */
+export const INTERRUPTION_TEXTS = {
+  call: 'Paused for a phone call',
+  background: 'Paused while Stillnote was in the background',
+  navigation: 'Paused when you left the session',
+  microphoneLost: 'Paused when the microphone was lost',
+  permission: 'Paused when microphone access was turned off',
+  language: 'Paused when the speech model became unavailable',
+  engine: 'Paused when speech recognition stopped working',
+};
