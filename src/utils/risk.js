@@ -43,13 +43,13 @@ export function createRiskScreen() {
   };
 }
 
-/** @returns {'ratingRequired' | 'quoteRequired' | null} */
+/** @returns {'risk_screen_required' | 'quote_required' | null} */
 export function getRiskScreenProblem({ rating, quotes }) {
   if (!rating) {
-    return 'ratingRequired';
+    return 'risk_screen_required';
   }
   if (RATINGS_REQUIRING_QUOTE.includes(rating) && quotes.length === 0) {
-    return 'quoteRequired';
+    return 'quote_required';
   }
   return null;
 }

@@ -18,11 +18,11 @@ test('a new risk screen has every item not asked and no rating', () => {
 });
 
 test.each([
-  [null, [], 'ratingRequired'],
+  [null, [], 'risk_screen_required'],
   ['none', [], null],
   ['low', [], null],
-  ['moderate', [], 'quoteRequired'],
-  ['high', [], 'quoteRequired'],
+  ['moderate', [], 'quote_required'],
+  ['high', [], 'quote_required'],
   ['high', [QUOTE], null],
 ])('rating %s with quotes %j has problem %s', (rating, quotes, expected) => {
   expect(getRiskScreenProblem({ rating, quotes })).toBe(expected);
