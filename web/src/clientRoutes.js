@@ -1,0 +1,2 @@
+export const CLIENT_ROUTES = [];
+export const PUBLIC_INTAKE_ROUTES = [];

@@ -1,0 +1,10 @@
+import { Avatar } from '@mantine/core';
+import { getInitials } from '../../../src/utils/names';
+
+export function InitialsAvatar({ name, size = 40 }) {
+  return (
+    <Avatar size={size} aria-hidden>
+      {getInitials(name)}
+    </Avatar>
+  );
+}
