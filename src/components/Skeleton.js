@@ -12,11 +12,7 @@ export function Skeleton({ rowCount = 4, hasHero = false }) {
   const blockStyles = [...(hasHero ? [styles.hero] : []), ...Array(rowCount).fill(styles.row)];
   return (
     <View accessible role="progressbar" aria-label="Loading">
-      <SkeletonView
-        backgroundColor={colors.border}
-        highlightColor={colors.surface}
-        isAnimated={!isMotionReduced}
-      >
+      <SkeletonView backgroundColor={colors.border} isAnimated={!isMotionReduced}>
         {blockStyles.map((style, index) => (
           <View key={index} style={style} />
         ))}
