@@ -1,0 +1,42 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import computed_field
+
+from stillnote.clients.models import ClientStatus, ConsentKind
+from stillnote.clients.profile import ClientProfile, ClientReference
+from stillnote.notes.summary_schemas import Summary
+from stillnote.schemas import ApiModel
+
+
+class ClientListItem(ClientReference):
+    status: ClientStatus
+    next_appointment_at: datetime | None
+
+
+class ConsentResponse(ApiModel):
+    id: UUID
+    kind: ConsentKind
+    granted_at: datetime
+    expires_at: datetime | None
+    revoked_at: datetime | None
+
+    @computed_field
+    def revoked(self) -> bool:
+        return self.revoked_at is not None
+
+
+class DocumentResponse(ApiModel):
+    id: UUID
+    title: str
+    mime_type: str
+    size_bytes: int
+    uploaded_at: datetime
+
+
+class ClientFile(ClientProfile):
+    id: UUID
+    status: ClientStatus
+    consents: list[ConsentResponse]
+    documents: list[DocumentResponse]
+    summaries: list[Summary]

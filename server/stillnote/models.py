@@ -1,0 +1,13 @@
+"""Imports every table, so that `metadata` describes the whole schema."""
+
+from sqlmodel import SQLModel
+
+import stillnote.appointments.models
+import stillnote.audit.models
+import stillnote.auth.models
+import stillnote.clients.models
+import stillnote.documents.models
+import stillnote.notes.models
+import stillnote.practices.models  # noqa: F401
+
+metadata = SQLModel.metadata
