@@ -1,0 +1,94 @@
+/** @typedef {import('axios').AxiosInstance} ApiClient */
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+// Longer than the server's 60 s deadline, so that its own error arrives first.
+const DRAFT_TIMEOUT_MS = 70000;
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @returns {Promise<Schemas['NoteResponse']>}
+ */
+export async function fetchNote(apiClient, noteId) {
+  const { data } = await apiClient.get(`/notes/${noteId}`);
+  return data;
+}
+
+/**
+ * Creates the note or appends lines to it.
+ *
+ * @param {ApiClient} apiClient
+ * @param {Schemas['SaveNoteRequest']} body
+ * @returns {Promise<Schemas['WriteResult']>}
+ */
+export async function submitLines(apiClient, body) {
+  const { data } = await apiClient.post('/notes', body);
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {Schemas['SaveRiskScreenRequest']} body
+ * @returns {Promise<Schemas['WriteResult']>}
+ */
+export async function submitRiskScreen(apiClient, body) {
+  const { data } = await apiClient.post('/risk', body);
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @param {Schemas['SaveSectionsRequest']} body
+ * @returns {Promise<Schemas['WriteResult']>}
+ */
+export async function submitSections(apiClient, noteId, body) {
+  const { data } = await apiClient.put(`/notes/${noteId}/sections`, body);
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @param {Schemas['DraftRequest']} body
+ * @returns {Promise<Schemas['NoteResponse']>}
+ */
+export async function requestDraft(apiClient, noteId, body) {
+  const { data } = await apiClient.post(`/notes/${noteId}/draft`, body, {
+    timeout: DRAFT_TIMEOUT_MS,
+  });
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @param {Schemas['ApproveRequest']} body
+ * @returns {Promise<Schemas['SummaryResponse']>}
+ */
+export async function submitApproval(apiClient, noteId, body) {
+  const { data } = await apiClient.post(`/notes/${noteId}/approve`, body);
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @param {Schemas['AddendumRequest']} body
+ * @returns {Promise<Schemas['SummaryResponse']>}
+ */
+export async function submitAddendum(apiClient, noteId, body) {
+  const { data } = await apiClient.post(`/notes/${noteId}/addenda`, body);
+  return data;
+}
+
+/**
+ * @param {ApiClient} apiClient
+ * @param {string} noteId
+ * @param {Schemas['DiscardRequest']} body
+ * @returns {Promise<Schemas['WriteResult']>}
+ */
+export async function submitDiscard(apiClient, noteId, body) {
+  const { data } = await apiClient.post(`/notes/${noteId}/discard`, body);
+  return data;
+}

@@ -1,0 +1,108 @@
+/* The choices that resolve a note's `refusal`. Each resolves once it is stored and queued. */
+import { v4 as createUuid } from 'uuid';
+
+import { describeUnsentChanges } from '../../services/sync/describeUnsentChanges';
+import { convertServerNote } from '../../services/sync/localNote';
+import { copyAsNewNote, mergeNotes, removeSpeech } from '../../services/sync/mergeNotes';
+import { createEmptySections } from '../../utils/sections';
+import { saveAddendumText } from './addendumThunks';
+import { requireNote } from './preconditions';
+import { selectAddendumText, selectLines, selectOwnNote } from './selectors';
+import { closeNote } from './sendThunks';
+import { noteChanged, noteDiscarded, noteRemoved, noteReplaced, noteStored } from './slice';
+
+function selectContent(state, noteId) {
+  return { note: requireNote(state, noteId), lines: selectLines(state, noteId) };
+}
+
+function dispatchAndSend(action) {
+  return async (dispatch, getState, { noteSync }) => {
+    dispatch(action);
+    await noteSync.save();
+    noteSync.sendAll();
+  };
+}
+
+/** Stored lines are only ever appended to, so any other change of them needs a new note. */
+function replaceNote({ note, lines }) {
+  return async dispatch => {
+    const newNote = copyAsNewNote(note, createUuid());
+    await dispatch(dispatchAndSend(noteReplaced({ oldNoteId: note.id, note: newNote, lines })));
+    return newNote.id;
+  };
+}
+
+export function retryRefusedNote(noteId) {
+  return dispatchAndSend(noteChanged({ noteId, changes: { refusal: null } }));
+}
+
+/** For a recording without consent. Resolves to the id of the note that replaces it. */
+export function replaceRecordingWithManualSummary(noteId) {
+  return (dispatch, getState) => {
+    const { note, lines } = removeSpeech(selectContent(getState(), noteId));
+    // A model draft is derived from the speech, so only sections written by hand remain.
+    const isModelDrafted = requireNote(getState(), noteId).generation !== null;
+    const sections = isModelDrafted || !note.sections ? createEmptySections() : note.sections;
+    return dispatch(replaceNote({ note: { ...note, state: 'drafted', sections }, lines }));
+  };
+}
+
+/** For a note discarded elsewhere. Resolves to the id of the new note. */
+export function keepAsNewNote(noteId) {
+  return (dispatch, getState) => dispatch(replaceNote(selectContent(getState(), noteId)));
+}
+
+/** For an appointment that has another note, which this discards. */
+export function replaceOtherNote(noteId) {
+  return (dispatch, getState) => {
+    const { userId, appointment, refusal } = requireNote(getState(), noteId);
+    dispatch(noteDiscarded({ id: refusal.details.noteId, userId, appointment }));
+    return dispatch(retryRefusedNote(noteId));
+  };
+}
+
+/** For a note edited elsewhere. Resolves to the id of the resulting note. */
+export function keepLocalVersion(serverNote) {
+  return async (dispatch, getState) => {
+    const { isAppendable, ...content } = mergeNotes(
+      selectContent(getState(), serverNote.id),
+      serverNote,
+    );
+    if (!isAppendable) {
+      return dispatch(replaceNote(content));
+    }
+    await dispatch(dispatchAndSend(noteStored(content)));
+    return serverNote.id;
+  };
+}
+
+/** For a note edited elsewhere. Drops the phone's unsent changes. */
+export function keepServerVersion(serverNote) {
+  return async (dispatch, getState, { noteSync }) => {
+    const { userId } = requireNote(getState(), serverNote.id);
+    // Removed first, so that a kill cannot leave stored lines from both versions.
+    dispatch(noteRemoved(serverNote.id));
+    await noteSync.save();
+    dispatch(noteStored({ note: convertServerNote(serverNote, userId), lines: serverNote.lines }));
+    await noteSync.save();
+  };
+}
+
+/** Deletes the phone's copy of a note that was approved or discarded elsewhere. */
+export function removeRefusedNote(noteId) {
+  return async (dispatch, getState, { noteSync }) => {
+    const note = selectOwnNote(getState(), noteId);
+    dispatch(closeNote(note, note.refusal.code === 'note_approved' ? 'approved' : 'discarded'));
+    await noteSync.save();
+  };
+}
+
+/** Moves what the approved note lacks into its unsent addendum, and deletes the local note. */
+export function moveChangesToAddendum({ noteId, approvedNoteId }) {
+  return async (dispatch, getState) => {
+    const changes = describeUnsentChanges(selectContent(getState(), noteId));
+    const text = [selectAddendumText(getState(), approvedNoteId), changes].join('\n\n').trim();
+    await dispatch(saveAddendumText({ noteId: approvedNoteId, text }));
+    await dispatch(removeRefusedNote(noteId));
+  };
+}
