@@ -1,6 +1,8 @@
 import { NoteError } from './errors';
 
 export const MAX_LINE_LENGTH = 20000;
+export const MAX_LINE_COUNT = 50000;
+export const MAX_QUOTE_COUNT = 100;
 export const MAX_ADDENDUM_LENGTH = 20000;
 
 const SURROGATE_PAIR_OR_SURROGATE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;

@@ -6,7 +6,13 @@ import { v4 as createUuid } from 'uuid';
 
 import { NoteError } from '../../services/sync/errors';
 import { createLocalNote } from '../../services/sync/localNote';
-import { checkLength, MAX_LINE_LENGTH, sanitizeText } from '../../services/sync/textRules';
+import {
+  checkLength,
+  MAX_LINE_COUNT,
+  MAX_LINE_LENGTH,
+  MAX_QUOTE_COUNT,
+  sanitizeText,
+} from '../../services/sync/textRules';
 import { isQuoteVerbatim } from '../../utils/risk';
 import { createEmptySections, MAX_SECTION_LENGTH } from '../../utils/sections';
 import { MAX_TRANSCRIPT_LENGTH } from '../../utils/transcript';
@@ -62,9 +68,10 @@ export function appendLine({ noteId, text, offsetMs, inputType }) {
     if (note.state !== 'recording' && inputType !== 'typed') {
       throw new NoteError('invalid_state', `inputType "${inputType}" is not allowed after Stop`);
     }
-    const transcriptLength = selectTranscript(getState(), noteId).length + line.text.length;
+    const { length, lineCount } = selectTranscript(getState(), noteId);
     checkLength(line.text.length, MAX_LINE_LENGTH, 'line_too_long');
-    checkLength(transcriptLength, MAX_TRANSCRIPT_LENGTH, 'transcript_too_long');
+    checkLength(length + line.text.length, MAX_TRANSCRIPT_LENGTH, 'transcript_too_long');
+    checkLength(lineCount + 1, MAX_LINE_COUNT, 'transcript_too_long');
 
     if (inputType === 'speech' && note.recordingStartedAt === null) {
       dispatch(markRecordingStarted(noteId));
@@ -115,6 +122,7 @@ export function stopNote(noteId) {
 export function saveRiskScreen({ noteId, answers, rating, quotes }) {
   return async (dispatch, getState) => {
     requireStoppedNote(getState(), noteId);
+    checkLength(quotes.length, MAX_QUOTE_COUNT, 'too_many_quotes');
     const lines = selectLines(getState(), noteId);
     const labelledQuotes = quotes.map(({ lineIndex, text }) => {
       if (!isQuoteVerbatim({ lineIndex, text }, lines)) {
@@ -153,12 +161,12 @@ export function discardNote({ noteId, appointment }) {
   };
 }
 
-/** Records, for the audit log, a view of a cached client file or summary. */
-export function queueViewEvent({ entity, entityId }) {
+/** Records, for the audit log, a view of a cached client file or summary. `at` defaults to now. */
+export function queueViewEvent({ entity, entityId, at }) {
   return async (dispatch, getState, { noteSync }) => {
     const userId = requireUserId(getState());
-    const at = getTimestamp(getState());
-    dispatch(viewEventQueued({ id: createUuid(), userId, entity, entityId, at }));
+    const viewEvent = { id: createUuid(), userId, entity, entityId };
+    dispatch(viewEventQueued({ ...viewEvent, at: at ?? getTimestamp(getState()) }));
     return noteSync.save();
   };
 }
