@@ -93,10 +93,6 @@ export function areRiskScreensEqual(first, second) {
   );
 }
 
-export function hasChangedSections(note) {
-  return !areSectionsEqual(note.sections, note.confirmed.sections);
-}
-
 export function hasChangedRiskScreen(note) {
   return !areRiskScreensEqual(note.riskScreen, note.confirmed.riskScreen);
 }

@@ -1,9 +1,4 @@
-import {
-  convertServerNote,
-  createLocalNote,
-  hasChangedRiskScreen,
-  hasChangedSections,
-} from './localNote';
+import { convertServerNote, createLocalNote } from './localNote';
 
 function areLinesEqual(first, second) {
   return (
@@ -39,7 +34,7 @@ function getMergedState(note, serverNote) {
 }
 
 /**
- * Applies the phone's changes on top of `serverNote`, keeping the lines of both.
+ * Combines the phone's risk screen and sections with the lines of both copies.
  * `isAppendable` is false if the result cannot be reached by appending lines to
  * both copies, so that it needs a new note.
  */
@@ -61,8 +56,8 @@ export function mergeNotes({ note, lines }, serverNote) {
       elapsedMs: Math.max(note.elapsedMs, server.elapsedMs),
       bookmarks: local.bookmarks,
       unsentText: note.unsentText,
-      riskScreen: (hasChangedRiskScreen(note) ? local : server).riskScreen,
-      sections: (hasChangedSections(note) ? local : server).sections,
+      riskScreen: local.riskScreen ?? server.riskScreen,
+      sections: local.sections ?? server.sections,
     },
     lines: [...serverNote.lines, ...localOnlyLines],
     isAppendable:

@@ -1,15 +1,26 @@
-/* The choices that resolve a note's `refusal`. Each resolves once it is stored and queued. */
+/*
+ * The choices that resolve a note's `refusal`. A choice that leaves a note to continue with
+ * resolves to that note's id.
+ */
 import { v4 as createUuid } from 'uuid';
 
+import { fetchNote } from '../../api/notes';
 import { describeUnsentChanges } from '../../services/sync/describeUnsentChanges';
-import { convertServerNote } from '../../services/sync/localNote';
+import { convertServerNote, isClosed } from '../../services/sync/localNote';
 import { copyAsNewNote, mergeNotes, removeSpeech } from '../../services/sync/mergeNotes';
 import { createEmptySections } from '../../utils/sections';
 import { saveAddendumText } from './addendumThunks';
-import { requireNote } from './preconditions';
+import { requireConnection, requireNote } from './preconditions';
 import { selectAddendumText, selectLines, selectOwnNote } from './selectors';
 import { closeNote } from './sendThunks';
-import { noteChanged, noteDiscarded, noteRemoved, noteReplaced, noteStored } from './slice';
+import {
+  noteChanged,
+  noteDiscarded,
+  noteRemoved,
+  noteReplaced,
+  noteStored,
+  writeRefused,
+} from './slice';
 
 function selectContent(state, noteId) {
   return { note: requireNote(state, noteId), lines: selectLines(state, noteId) };
@@ -32,11 +43,39 @@ function replaceNote({ note, lines }) {
   };
 }
 
+export function getConflictingNoteId({ id, state, refusal }) {
+  if (state === 'discarded') {
+    return null;
+  }
+  if (refusal.code === 'note_exists') {
+    return refusal.details.noteId;
+  }
+  return refusal.code === 'version_conflict' ? id : null;
+}
+
+/** Also updates the refusal if that note has been closed since, which changes the choices. */
+export function fetchConflictingNote(noteId) {
+  return async (dispatch, getState, { apiClient }) => {
+    requireConnection(getState());
+    const note = requireNote(getState(), noteId);
+    const otherNote = await fetchNote(apiClient, getConflictingNoteId(note));
+    const { id, state } = otherNote;
+    if (isClosed(otherNote) && selectOwnNote(getState(), noteId)?.refusal === note.refusal) {
+      const refusal =
+        id === noteId
+          ? { code: `note_${state}` }
+          : { code: 'note_exists', details: { noteId: id, state } };
+      dispatch(writeRefused({ noteId, ...refusal }));
+    }
+    return otherNote;
+  };
+}
+
 export function retryRefusedNote(noteId) {
   return dispatchAndSend(noteChanged({ noteId, changes: { refusal: null } }));
 }
 
-/** For a recording without consent. Resolves to the id of the note that replaces it. */
+/** For a recording without consent. */
 export function replaceRecordingWithManualSummary(noteId) {
   return (dispatch, getState) => {
     const { note, lines } = removeSpeech(selectContent(getState(), noteId));
@@ -47,21 +86,22 @@ export function replaceRecordingWithManualSummary(noteId) {
   };
 }
 
-/** For a note discarded elsewhere. Resolves to the id of the new note. */
+/** For a note discarded elsewhere. */
 export function keepAsNewNote(noteId) {
   return (dispatch, getState) => dispatch(replaceNote(selectContent(getState(), noteId)));
 }
 
 /** For an appointment that has another note, which this discards. */
 export function replaceOtherNote(noteId) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const { userId, appointment, refusal } = requireNote(getState(), noteId);
     dispatch(noteDiscarded({ id: refusal.details.noteId, userId, appointment }));
-    return dispatch(retryRefusedNote(noteId));
+    await dispatch(retryRefusedNote(noteId));
+    return noteId;
   };
 }
 
-/** For a note edited elsewhere. Resolves to the id of the resulting note. */
+/** For a note edited elsewhere. */
 export function keepLocalVersion(serverNote) {
   return async (dispatch, getState) => {
     const { isAppendable, ...content } = mergeNotes(
@@ -85,6 +125,7 @@ export function keepServerVersion(serverNote) {
     await noteSync.save();
     dispatch(noteStored({ note: convertServerNote(serverNote, userId), lines: serverNote.lines }));
     await noteSync.save();
+    return serverNote.id;
   };
 }
 

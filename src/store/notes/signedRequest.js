@@ -11,7 +11,7 @@ function signAndSubmit(submit, forcePrompt) {
       return null;
     }
     if (status !== 'success') {
-      const code = status === 'failed' ? 'biometrics_failed' : 'biometrics_unavailable';
+      const code = status === 'failed' ? 'biometric_failed' : 'biometric_unavailable';
       throw new NoteError(code, `The biometric prompt ended with status "${status}"`);
     }
     return submit({ signedAt, signature });

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { areRiskScreensEqual } from '../../services/sync/localNote';
+import { SPACING } from '../../theme/tokens';
+import { SECTIONS } from '../../utils/sections';
+import { RatingBadge, RiskRecord } from '../Session/RiskRecord';
+
+function ContentCard({ title, isDifferent = false, children }) {
+  return (
+    <Card style={styles.card}>
+      <SectionHeading
+        title={title}
+        trailing={isDifferent && <Badge label="Differs" tone="warning" />}
+      />
+      {children}
+    </Card>
+  );
+}
+
+function listParts(note, comparedNote) {
+  const sectionParts = SECTIONS.map(({ key, label }) => ({
+    title: label,
+    text: note.sections?.[key] ?? '',
+    isDifferent:
+      Boolean(comparedNote) &&
+      (note.sections?.[key] ?? '') !== (comparedNote.sections?.[key] ?? ''),
+  })).filter(part => part.text !== '' || (part.isDifferent && note.sections));
+  const riskPart = note.riskScreen && {
+    title: 'Risk screen',
+    riskScreen: note.riskScreen,
+    isDifferent:
+      Boolean(comparedNote) && !areRiskScreensEqual(note.riskScreen, comparedNote.riskScreen),
+  };
+  const unsentPart = note.unsentText && { title: 'Still being typed', text: note.unsentText };
+  const parts = [...sectionParts, riskPart, unsentPart].filter(Boolean);
+  return [...parts.filter(part => part.isDifferent), ...parts.filter(part => !part.isDifferent)];
+}
+
+/**
+ * A read-only note, up to the heading of its transcript. The parts that differ from
+ * `comparedNote` come first.
+ */
+export function NoteVersion({ note, comparedNote }) {
+  return (
+    <>
+      {listParts(note, comparedNote).map(({ title, text, riskScreen, isDifferent }) => (
+        <ContentCard key={title} title={title} isDifferent={isDifferent}>
+          {riskScreen ? (
+            <>
+              {riskScreen.rating && (
+                <View style={styles.rating}>
+                  <RatingBadge rating={riskScreen.rating} />
+                </View>
+              )}
+              <RiskRecord riskScreen={riskScreen} />
+            </>
+          ) : (
+            <Text color={text ? 'text' : 'textSecondary'}>{text || 'Nothing written.'}</Text>
+          )}
+        </ContentCard>
+      ))}
+      {note.lines.length > 0 && <SectionHeading title="Transcript" count={note.lines.length} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md },
+  rating: { alignItems: 'flex-start' },
+});
