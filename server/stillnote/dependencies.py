@@ -11,6 +11,7 @@ from stillnote.auth.authenticator import CodeVerifier
 from stillnote.auth.caller import Caller, SessionExpiredError, authenticate_token
 from stillnote.auth.models import SessionKind
 from stillnote.context import ServerContext
+from stillnote.drafting.service import Drafter
 from stillnote.errors import ApiError
 
 SESSION_COOKIE_NAME = "stillnote_session"
@@ -29,8 +30,14 @@ async def get_code_verifier(request: Request) -> CodeVerifier:
     return code_verifier
 
 
+async def get_drafter(request: Request) -> Drafter:
+    drafter: Drafter = request.app.state.drafter
+    return drafter
+
+
 Context = Annotated[ServerContext, Depends(get_context)]
 ConfiguredCodeVerifier = Annotated[CodeVerifier, Depends(get_code_verifier)]
+ConfiguredDrafter = Annotated[Drafter, Depends(get_drafter)]
 
 
 async def open_database(context: Context) -> AsyncIterator[AsyncSession]:

@@ -7,6 +7,7 @@ import stillnote.audit.models
 import stillnote.auth.models
 import stillnote.clients.models
 import stillnote.documents.models
+import stillnote.intake.models
 import stillnote.notes.models
 import stillnote.practices.models  # noqa: F401
 

@@ -58,6 +58,15 @@ def is_session_expired(kind: SessionKind, expires_at: datetime, last_seen_at: da
     return is_idle or now >= expires_at
 
 
+async def get_sign_in_session(
+    database: AsyncSession, caller: Caller, *, for_update: bool = False
+) -> SignInSession:
+    session = await database.get(SignInSession, caller.session_id, with_for_update=for_update)
+    if session is None:
+        raise SessionExpiredError
+    return session
+
+
 async def authenticate_token(
     database: AsyncSession, key_store: KeyStore, token: str, kind: SessionKind
 ) -> Caller:

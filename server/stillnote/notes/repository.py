@@ -9,9 +9,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stillnote.appointments.models import APPOINTMENT_TYPE, Appointment
 from stillnote.encryption.cipher import PracticeCipher
+from stillnote.encryption.fields import Ciphertext
 from stillnote.notes.content import ApprovedText, Draft, Line, RiskAssessment
 from stillnote.notes.models import (
+    IS_NOTE_NOT_DISCARDED,
     NOTE_APPROVED_TEXT,
+    NOTE_DRAFT,
     RISK_SCREEN_ASSESSMENT,
     SEGMENT_LINES,
     NoteState,
@@ -19,6 +22,11 @@ from stillnote.notes.models import (
     SessionNote,
     TranscriptSegment,
 )
+
+
+async def find_appointment_note(database: AsyncSession, appointment_id: UUID) -> SessionNote | None:
+    query = select(SessionNote).filter_by(appointment_id=appointment_id)
+    return (await database.exec(query.where(IS_NOTE_NOT_DISCARDED))).first()
 
 
 async def load_lines(database: AsyncSession, cipher: PracticeCipher, note_id: UUID) -> list[Line]:
@@ -30,7 +38,7 @@ async def load_lines(database: AsyncSession, cipher: PracticeCipher, note_id: UU
     return [
         line
         for segment_id, ciphertext in segments
-        for line in cipher.decrypt(SEGMENT_LINES, segment_id, ciphertext)
+        for line in cipher.decrypt(SEGMENT_LINES, segment_id, Ciphertext(ciphertext))
     ]
 
 
@@ -69,9 +77,21 @@ async def load_risk_assessment(
 async def store_risk_assessment(
     database: AsyncSession, cipher: PracticeCipher, note_id: UUID, assessment: RiskAssessment
 ) -> None:
-    risk_screen = await find_risk_screen(database, note_id) or RiskScreen(session_note_id=note_id)
-    risk_screen.assessment = cipher.encrypt(RISK_SCREEN_ASSESSMENT, risk_screen.id, assessment)
-    database.add(risk_screen)
+    risk_screen = await find_risk_screen(database, note_id)
+    risk_screen_id = risk_screen.id if risk_screen else uuid4()
+    ciphertext = cipher.encrypt(RISK_SCREEN_ASSESSMENT, risk_screen_id, assessment)
+    if risk_screen:
+        risk_screen.assessment = ciphertext
+    else:
+        database.add(RiskScreen(id=risk_screen_id, session_note_id=note_id, assessment=ciphertext))
+
+
+def load_draft(cipher: PracticeCipher, note: SessionNote) -> Draft | None:
+    return cipher.decrypt_optional(NOTE_DRAFT, note.id, note.draft)
+
+
+def store_draft(cipher: PracticeCipher, note: SessionNote, draft: Draft) -> None:
+    note.draft = cipher.encrypt(NOTE_DRAFT, note.id, draft)
 
 
 def mark_note_approved(

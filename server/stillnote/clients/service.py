@@ -1,0 +1,110 @@
+import unicodedata
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from stillnote.appointments.models import Appointment, AppointmentStatus
+from stillnote.audit.models import AuditAction
+from stillnote.audit.service import AuditEntry, commit_with_audit
+from stillnote.auth.caller import Caller
+from stillnote.clients.models import CLIENT_FULL_NAME, CLIENT_PRONOUNS, Client, Consent
+from stillnote.clients.profile import ClientReference, decrypt_client_reference, decrypt_profile
+from stillnote.clients.schemas import ClientFile, ClientListItem, ConsentResponse, DocumentResponse
+from stillnote.clock import get_current_time
+from stillnote.documents.models import DOCUMENT_TITLE, Document
+from stillnote.errors import NotFoundError
+from stillnote.notes.summaries import list_summaries
+
+RECENT_SUMMARY_COUNT = 10
+
+
+async def get_client(database: AsyncSession, caller: Caller, client_id: UUID) -> Client:
+    client = await database.get(Client, client_id)
+    if client is None or client.practice_id != caller.practice_id:
+        raise NotFoundError("client")
+    return client
+
+
+async def get_client_reference(
+    database: AsyncSession, caller: Caller, client_id: UUID
+) -> ClientReference:
+    client = await get_client(database, caller, client_id)
+    return decrypt_client_reference(caller.cipher, client.id, client.full_name, client.pronouns)
+
+
+def get_name_sort_key(client: ClientListItem) -> str:
+    """Decompose accented letters, so that É sorts with E instead of after Z."""
+    return unicodedata.normalize("NFKD", client.full_name).casefold()
+
+
+async def list_clients(database: AsyncSession, caller: Caller) -> list[ClientListItem]:
+    next_appointments = (
+        select(col(Appointment.client_id), func.min(Appointment.starts_at).label("starts_at"))
+        .where(
+            col(Appointment.practice_id) == caller.practice_id,
+            col(Appointment.starts_at) >= get_current_time(),
+            col(Appointment.status) == AppointmentStatus.SCHEDULED,
+        )
+        .group_by(col(Appointment.client_id))
+        .subquery()
+    )
+    connection = await database.connection()
+    rows = await connection.execute(
+        select(
+            col(Client.id),
+            col(Client.full_name),
+            col(Client.pronouns),
+            col(Client.status),
+            next_appointments.c.starts_at,
+        )
+        .outerjoin(next_appointments, next_appointments.c.client_id == Client.id)
+        .where(col(Client.practice_id) == caller.practice_id)
+    )
+    clients = [
+        ClientListItem(
+            id=client_id,
+            full_name=caller.cipher.decrypt(CLIENT_FULL_NAME, client_id, full_name),
+            pronouns=caller.cipher.decrypt(CLIENT_PRONOUNS, client_id, pronouns),
+            status=status,
+            next_appointment_at=next_appointment_at,
+        )
+        for client_id, full_name, pronouns, status, next_appointment_at in rows
+    ]
+    entry = AuditEntry(AuditAction.VIEW, "clientList", caller.practice_id)
+    await commit_with_audit(database, caller, entry)
+    return sorted(clients, key=get_name_sort_key)
+
+
+async def read_client_file(database: AsyncSession, caller: Caller, client_id: UUID) -> ClientFile:
+    client = await get_client(database, caller, client_id)
+    profile = decrypt_profile(caller.cipher, client)
+    reference = ClientReference(id=client_id, **dict(profile))
+    connection = await database.connection()
+    consents = await connection.execute(
+        select(Consent).filter_by(client_id=client_id).order_by(col(Consent.granted_at).desc())
+    )
+    documents = await connection.execute(
+        select(Document).filter_by(client_id=client_id).order_by(col(Document.uploaded_at).desc())
+    )
+    client_file = ClientFile(
+        **dict(profile),
+        id=client_id,
+        status=client.status,
+        consents=[ConsentResponse.model_validate(row) for row in consents],
+        documents=[
+            DocumentResponse(
+                **row._asdict()
+                | {"title": caller.cipher.decrypt(DOCUMENT_TITLE, row.id, row.title)}
+            )
+            for row in documents
+        ],
+        summaries=await list_summaries(
+            database, caller.cipher, reference, limit=RECENT_SUMMARY_COUNT
+        ),
+    )
+    await commit_with_audit(
+        database, caller, AuditEntry(AuditAction.VIEW, "client", client_id, client_id)
+    )
+    return client_file
