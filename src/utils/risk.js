@@ -65,9 +65,6 @@ export function isLineQuotable(line) {
 export function isQuoteVerbatim({ lineIndex, text }, lines) {
   const line = lines[lineIndex];
   return (
-    line !== undefined &&
-    isLineQuotable(line) &&
-    text.trim() !== '' &&
-    line.text.includes(text)
+    line !== undefined && isLineQuotable(line) && text.trim() !== '' && line.text.includes(text)
   );
 }

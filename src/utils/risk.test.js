@@ -1,8 +1,4 @@
-import {
-  createRiskScreen,
-  getRiskScreenProblem,
-  isQuoteVerbatim,
-} from './risk';
+import { createRiskScreen, getRiskScreenProblem, isQuoteVerbatim } from './risk';
 
 const QUOTE = { lineIndex: 0, text: 'can’t see the point' };
 const LINES = [

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from './search';
+
 export const MAX_TRANSCRIPT_LENGTH = 500000;
 
 const MIN_DRAFT_WORD_COUNT = 10;
@@ -29,12 +31,12 @@ export function hasEnoughWordsToDraft(lines) {
 
 /** Normalises every line once, so that a keystroke only compares strings. */
 export function createSearchIndex(lines) {
-  return lines.map(line => normalizeText(line.text));
+  return lines.map(line => normalizeSearchText(line.text));
 }
 
 /** Returns the indexes of the lines that contain every word of `query`. */
 export function searchLines(searchIndex, query) {
-  const terms = splitWords(normalizeText(query));
+  const terms = splitWords(normalizeSearchText(query));
   const lineIndexes = [];
   searchIndex.forEach((text, lineIndex) => {
     if (terms.every(term => text.includes(term))) {
@@ -46,12 +48,4 @@ export function searchLines(searchIndex, query) {
 
 function splitWords(text) {
   return text.split(/\s+/).filter(Boolean);
-}
-
-// Keyboards and recognizers disagree on apostrophes and accents.
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
 }

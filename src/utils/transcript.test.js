@@ -1,9 +1,4 @@
-import {
-  createSearchIndex,
-  formatOffset,
-  hasEnoughWordsToDraft,
-  searchLines,
-} from './transcript';
+import { createSearchIndex, formatOffset, hasEnoughWordsToDraft, searchLines } from './transcript';
 
 const createLine = (text, inputType = 'speech') => ({ text, inputType });
 

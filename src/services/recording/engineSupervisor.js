@@ -65,10 +65,7 @@ export function createEngineSupervisor({ recognizer, onRunEnd, onFailure }) {
     }
   }
 
-  const subscriptions = [
-    recognizer.onEnd(restart),
-    recognizer.onError(handleError),
-  ];
+  const subscriptions = [recognizer.onEnd(restart), recognizer.onError(handleError)];
 
   return {
     restart,

@@ -1,9 +1,6 @@
 import { RESTART_DELAYS_MS } from './engineSupervisor';
 import { AUDIO_TIMEOUT_MS, SILENCE_WARNING_MS } from './signalMonitor';
-import {
-  createRecordingHarness,
-  startRecording,
-} from './testing/createRecordingHarness';
+import { createRecordingHarness, startRecording } from './testing/createRecordingHarness';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -53,10 +50,7 @@ describe('an engine that ends by itself', () => {
     await recording.playAudio(100);
     recording.emit('final', 'That it helps.');
 
-    expect(recording.getLineTexts()).toEqual([
-      'I was saying',
-      'That it helps.',
-    ]);
+    expect(recording.getLineTexts()).toEqual(['I was saying', 'That it helps.']);
   });
 
   test('Android: an error followed by an end restarts it once', async () => {
@@ -92,24 +86,19 @@ describe('an engine that ends by itself', () => {
       status: 'paused',
       interruptionReason: 'engine',
     });
-    expect(recording.recognizer.start).toHaveBeenCalledTimes(
-      RESTART_DELAYS_MS.length + 1,
-    );
+    expect(recording.recognizer.start).toHaveBeenCalledTimes(RESTART_DELAYS_MS.length + 1);
   });
 
-  test.each(['permission', 'language'])(
-    'is not restarted after a %s error',
-    async code => {
-      const recording = await startRecording();
+  test.each(['permission', 'language'])('is not restarted after a %s error', async code => {
+    const recording = await startRecording();
 
-      recording.emit('error', { code });
-      recording.emit('end');
-      await recording.playAudio(1000);
+    recording.emit('error', { code });
+    recording.emit('end');
+    await recording.playAudio(1000);
 
-      expect(recording.state.interruptionReason).toBe(code);
-      expect(recording.recognizer.start).toHaveBeenCalledTimes(1);
-    },
-  );
+    expect(recording.state.interruptionReason).toBe(code);
+    expect(recording.recognizer.start).toHaveBeenCalledTimes(1);
+  });
 
   test('is not restarted when stop comes first', async () => {
     const recording = await startRecording();

@@ -8,3 +8,6 @@ export const INTERRUPTION_TEXTS = {
   language: 'Paused when the speech model became unavailable',
   engine: 'Paused when speech recognition stopped working',
 };
+
+/** Marks the gap when a recording resumes after the app or the screen was closed. */
+export const RESUMED_TEXT = 'Resumed after a gap';

@@ -1,8 +1,5 @@
 import { INTERRUPTION_TEXTS } from './interruptions';
-import {
-  createRecordingHarness,
-  startRecording,
-} from './testing/createRecordingHarness';
+import { createRecordingHarness, startRecording } from './testing/createRecordingHarness';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -120,9 +117,7 @@ test('iOS: the partial is checkpointed before the app can be suspended', async (
   recording.setAppState('inactive');
   recording.setAppState('background');
 
-  expect(recording.checkpoints).toEqual([
-    { text: 'some mornings I', offsetMs: 0 },
-  ]);
+  expect(recording.checkpoints).toEqual([{ text: 'some mornings I', offsetMs: 0 }]);
 });
 
 test('iOS: a final delivered during the pause precedes the interruption line', async () => {
@@ -136,10 +131,7 @@ test('iOS: a final delivered during the pause precedes the interruption line', a
   resolvePause();
   await recording.flushPromises();
 
-  expect(recording.getLineTexts()).toEqual([
-    'Some mornings I can’t.',
-    INTERRUPTION_TEXTS.call,
-  ]);
+  expect(recording.getLineTexts()).toEqual(['Some mornings I can’t.', INTERRUPTION_TEXTS.call]);
 });
 
 test('Android: a start that completes in the background pauses', async () => {

@@ -7,12 +7,7 @@ export const CHECKPOINT_INTERVAL_MS = 3000;
  * has become a line. `onCheckpoint(partial)` is called at most once every
  * CHECKPOINT_INTERVAL_MS, so that a killed app loses only the last few words.
  */
-export function createLineAssembler({
-  getOffsetMs,
-  onLine,
-  onPartial,
-  onCheckpoint,
-}) {
+export function createLineAssembler({ getOffsetMs, onLine, onPartial, onCheckpoint }) {
   let partial = null;
   let checkpointTimer = null;
 

@@ -125,9 +125,7 @@ export function createRecordingController({
   function stop() {
     if (state.status !== 'stopping' && state.status !== 'stopped') {
       const halting =
-        state.status === 'listening'
-          ? haltEngine('stop')
-          : haltAfterPause(pendingHalt);
+        state.status === 'listening' ? haltEngine('stop') : haltAfterPause(pendingHalt);
       pendingHalt = halting.then(() => setState({ status: 'stopped' }));
       setState({ status: 'stopping', signal: 'healthy' });
     }

@@ -1,9 +1,6 @@
 import { HALT_TIMEOUT_MS } from './engineSupervisor';
 import { MAX_RECORDING_MS } from './recordingController';
-import {
-  createRecordingHarness,
-  startRecording,
-} from './testing/createRecordingHarness';
+import { createRecordingHarness, startRecording } from './testing/createRecordingHarness';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -61,16 +58,13 @@ describe('the screen', () => {
     expect(recording.isScreenAwake).toBe(true);
   });
 
-  test.each(['pause', 'stop', 'dispose'])(
-    'may sleep after %s',
-    async method => {
-      const recording = await startRecording();
+  test.each(['pause', 'stop', 'dispose'])('may sleep after %s', async method => {
+    const recording = await startRecording();
 
-      await recording.controller[method]();
+    await recording.controller[method]();
 
-      expect(recording.isScreenAwake).toBe(false);
-    },
-  );
+    expect(recording.isScreenAwake).toBe(false);
+  });
 });
 
 describe('pause', () => {
@@ -196,10 +190,7 @@ describe('dispose', () => {
     await recording.controller.dispose();
 
     expect(recording.isMicrophoneOn).toBe(false);
-    expect(recording.getLineTexts()).toEqual([
-      'and then',
-      'Paused when you left the session',
-    ]);
+    expect(recording.getLineTexts()).toEqual(['and then', 'Paused when you left the session']);
   });
 
   test('turns off a microphone that opens after the timeout', async () => {

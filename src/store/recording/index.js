@@ -14,8 +14,6 @@ const recordingSlice = createSlice({
 export const recordingReducer = recordingSlice.reducer;
 export const { recordingStatusChanged } = recordingSlice.actions;
 
-export const selectIsRecordingActive = state =>
-  state.recording.status !== 'idle';
+export const selectIsRecordingActive = state => state.recording.status !== 'idle';
 
-export const selectIsRecordingPaused = state =>
-  state.recording.status === 'paused';
+export const selectIsRecordingPaused = state => state.recording.status === 'paused';

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { useOpenCrisisSheet } from '../../context/CrisisContext';
+import { useShowDialog } from '../../context/DialogContext';
+import { useShowToast } from '../../context/ToastContext';
+import { approveNote } from '../../store/notes';
+import { getFirstName } from '../../utils/names';
+import { isRiskScreenComplete } from '../../utils/risk';
+import { returnToToday } from '../Session/sessionNavigation';
+import { getSignedWriteMessage } from '../Session/signedWriteMessages';
+
+export function useApproval(note) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const openCrisisSheet = useOpenCrisisSheet();
+  const showDialog = useShowDialog();
+  const showToast = useShowToast();
+  const [isApproving, setIsApproving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  /** Resolves true when the counsellor chooses to approve rather than to call. */
+  async function offerCrisisLines() {
+    const choice = await showDialog({
+      icon: Phone,
+      tone: 'danger',
+      title: 'You rated the risk as high',
+      message: `Does ${getFirstName(
+        note.appointment.client.fullName,
+      )} need crisis support before you approve this summary?`,
+      actions: [
+        { label: 'Show crisis lines', value: 'crisis', variant: 'danger' },
+        { label: 'Approve summary', value: 'approve' },
+      ],
+    });
+    if (choice === 'crisis') {
+      openCrisisSheet();
+    }
+    return choice === 'approve';
+  }
+
+  async function approve() {
+    if (!isRiskScreenComplete(note.riskScreen)) {
+      navigation.navigate('Risk', { noteId: note.id });
+      return;
+    }
+    if (note.riskScreen.rating === 'high' && !(await offerCrisisLines())) {
+      return;
+    }
+    Keyboard.dismiss();
+    setErrorMessage(null);
+    setIsApproving(true);
+    try {
+      if (await dispatch(approveNote(note.id))) {
+        showToast('Summary approved');
+        returnToToday(navigation);
+      }
+    } catch (error) {
+      setErrorMessage(getSignedWriteMessage(error));
+    } finally {
+      setIsApproving(false);
+    }
+  }
+
+  return { approve, isApproving, errorMessage, clearError: () => setErrorMessage(null) };
+}

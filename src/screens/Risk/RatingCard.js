@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useOpenCrisisSheet } from '../../context/CrisisContext';
+import { SPACING } from '../../theme/tokens';
+import { getFirstName } from '../../utils/names';
+import { RISK_RATINGS } from '../../utils/risk';
+import { AttachedQuote } from './AttachedQuote';
+
+export function RatingCard({ note, riskScreen, problem, onLayout }) {
+  const navigation = useNavigation();
+  const openCrisisSheet = useOpenCrisisSheet();
+  const { rating, quotes, lines } = riskScreen;
+  const firstName = getFirstName(note.appointment.client.fullName);
+  const problemMessage = {
+    risk_screen_required: 'Choose a rating to continue.',
+    quote_required: `A ${rating} rating needs a quote. Add at least one thing that ${firstName} said.`,
+  }[problem];
+
+  return (
+    <Card onLayout={onLayout} style={styles.card}>
+      <Text variant="section">Your rating</Text>
+      <SegmentedControl
+        label="Your rating"
+        options={RISK_RATINGS}
+        value={rating}
+        onChange={riskScreen.setRating}
+      />
+      {rating === 'high' && (
+        <Banner
+          tone="danger"
+          icon={Phone}
+          message={`If ${firstName} may not be safe right now, call for support before they leave.`}
+          actionLabel="Show crisis lines"
+          onAction={() => openCrisisSheet()}
+        />
+      )}
+      {problemMessage && <Banner tone="danger" icon={CircleAlert} message={problemMessage} />}
+      <View style={styles.quoteHeading}>
+        <Text variant="bodyStrong" style={styles.quoteTitle}>{`In ${firstName}’s words`}</Text>
+        <TextButton
+          label="Add quote"
+          icon={Plus}
+          onPress={() => navigation.navigate('Quotes', { noteId: note.id })}
+        />
+      </View>
+      {quotes.length === 0 && !problemMessage && (
+        <Text variant="secondary">A moderate or high rating needs at least one quote.</Text>
+      )}
+      {quotes.map(quote => (
+        <AttachedQuote
+          key={quote.lineIndex}
+          quote={quote}
+          lines={lines}
+          onChange={riskScreen.setQuote}
+          onRemove={() => riskScreen.removeQuote(quote.lineIndex)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, padding: 14 },
+  quoteHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginVertical: -6,
+  },
+  quoteTitle: { flexShrink: 1 },
+});
