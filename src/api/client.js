@@ -65,12 +65,7 @@ function rejectHtmlResponse(response) {
  * @param {() => void} [options.onSessionExpired]
  * @param {import('axios').AxiosAdapter} [options.adapter] Replaces the platform's HTTP transport.
  */
-export function createApiClient({
-  baseUrl,
-  getToken,
-  onSessionExpired,
-  adapter,
-}) {
+export function createApiClient({ baseUrl, getToken, onSessionExpired, adapter }) {
   const apiClient = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -94,8 +89,7 @@ export function createApiClient({
 
   apiClient.interceptors.response.use(rejectHtmlResponse, axiosError => {
     const error = normalizeError(axiosError);
-    const isCurrentSession =
-      axiosError.config?.headers.Authorization === getAuthorization();
+    const isCurrentSession = axiosError.config?.headers.Authorization === getAuthorization();
     if (error.code === 'session_expired' && isCurrentSession) {
       onSessionExpired?.();
     }

@@ -22,16 +22,11 @@ export const CONSENT_STATUS_BADGES = {
 };
 
 function isValidAt(consent, time) {
-  return (
-    !consent.revoked &&
-    (consent.expiresAt === null || isAfter(consent.expiresAt, time))
-  );
+  return !consent.revoked && (consent.expiresAt === null || isAfter(consent.expiresAt, time));
 }
 
 export function hasValidConsent(consents, kind, now) {
-  return consents.some(
-    consent => consent.kind === kind && isValidAt(consent, now),
-  );
+  return consents.some(consent => consent.kind === kind && isValidAt(consent, now));
 }
 
 /**
@@ -67,8 +62,6 @@ export function describeConsentState({ status, consent }) {
     case 'expired':
       return `Expired ${formatDate(consent.expiresAt)}`;
     default:
-      return consent.expiresAt
-        ? `Expires ${formatDate(consent.expiresAt)}`
-        : 'No expiry';
+      return consent.expiresAt ? `Expires ${formatDate(consent.expiresAt)}` : 'No expiry';
   }
 }

@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: { isOnline: true },
+  reducers: {
+    connectivityChanged(state, { payload: isOnline }) {
+      state.isOnline = isOnline;
+    },
+  },
+  selectors: {
+    selectIsOnline: state => state.isOnline,
+  },
+});
+
+export const connectivityReducer = connectivitySlice.reducer;
+export const { connectivityChanged } = connectivitySlice.actions;
+export const { selectIsOnline } = connectivitySlice.selectors;
