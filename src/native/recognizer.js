@@ -1,7 +1,11 @@
+import { Platform } from 'react-native';
+
 import NativeRecognizer from './specs/NativeRecognizer';
 
 const INTERRUPTION_REASONS = ['call', 'microphoneLost'];
-const SILENCE_DECIBELS = -60;
+// The dBFS that map to levels 0 and 1, so that room noise is below 0.5 and speech above it.
+// Android's VOICE_RECOGNITION source has no gain control and is much quieter than iOS's input.
+const DECIBEL_RANGE = Platform.OS === 'ios' ? { min: -65, max: -15 } : { min: -80, max: -35 };
 
 function createChannel() {
   const listeners = new Set();
@@ -18,7 +22,8 @@ function createChannel() {
 
 function convertAmplitudeToLevel(amplitude) {
   const decibels = 20 * Math.log10(amplitude);
-  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+  const level = (decibels - DECIBEL_RANGE.min) / (DECIBEL_RANGE.max - DECIBEL_RANGE.min);
+  return Math.min(1, Math.max(0, level));
 }
 
 // Neither engine promises to repeat a partial as a final, so the last partial is held here until
