@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../context/ThemeContext';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { SIZES, SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -15,13 +15,7 @@ export function Dialog({ title, message, icon, tone, actions, cancelLabel = 'Can
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(() => onClose(null));
 
   return (
     <Animated.View

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   // The badge wraps below the text when less than flexBasis remains beside it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   badge: { maxWidth: '100%' },
 });
