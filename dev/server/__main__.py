@@ -6,7 +6,6 @@ import contextlib
 import socket
 from datetime import datetime
 
-import httpx
 import uvicorn
 from fastapi import FastAPI
 
@@ -16,6 +15,7 @@ from dev.server.fake_model import FakeModel
 from dev.server.seed import get_local_time_zone, seed_test_logins
 from dev.server.settings import DevSettings
 from stillnote.context import ServerContext
+from stillnote.drafting.client import create_http_client
 from stillnote.drafting.service import Drafter
 from stillnote.migration import upgrade_database
 from stillnote.operations.errors import OperationError
@@ -59,7 +59,7 @@ async def run_servers(settings: DevSettings, *, should_reset: bool, should_seed:
         await seed_test_logins(context, datetime.now(get_local_time_zone()))
 
     fake_model = FakeModel()
-    async with httpx.AsyncClient(trust_env=False) as http_client:
+    async with create_http_client() as http_client:
         drafter = Drafter(http_client, settings.load_model_settings())
         app = create_dev_app(context, drafter, fake_model, settings.web_app_directory)
         print(f"API on http://localhost:{settings.api_port}", flush=True)

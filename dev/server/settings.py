@@ -32,6 +32,15 @@ LOGINS = Logins.model_validate_json((DEV_DIRECTORY / "testLogins.json").read_byt
 FULL_LOGIN, EMPTY_LOGIN = LOGINS.users
 
 
+class PreviewServerSettings(Settings):
+    """Also accepts a passkey that is used in the phone preview."""
+
+    preview_url: str = "http://localhost:5173"
+
+    def list_browser_origins(self) -> list[str]:
+        return [self.public_url, self.preview_url.rstrip("/")]
+
+
 class DevSettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_file=ROOT_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
@@ -49,7 +58,7 @@ class DevSettings(BaseSettings):
         master_key_path = self.data_directory / "master.key"
         if not master_key_path.exists():
             write_file_atomically(master_key_path, [base64.b64encode(secrets.token_bytes(32))])
-        return Settings(
+        return PreviewServerSettings(
             database_url=self.database_url,
             database_pool_size=5,
             master_key=master_key_path.read_text(),

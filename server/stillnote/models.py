@@ -2,6 +2,7 @@
 
 from sqlmodel import SQLModel
 
+import stillnote.accounts.models
 import stillnote.appointments.models
 import stillnote.audit.models
 import stillnote.auth.models
@@ -9,6 +10,8 @@ import stillnote.clients.models
 import stillnote.documents.models
 import stillnote.intake.models
 import stillnote.notes.models
+import stillnote.operations.models
+import stillnote.passkeys.models
 import stillnote.practices.models  # noqa: F401
 
 metadata = SQLModel.metadata

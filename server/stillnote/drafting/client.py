@@ -1,5 +1,7 @@
 """HTTP client for the OpenAI-compatible chat completions protocol."""
 
+import ssl
+
 import httpx
 from pydantic import BaseModel, Field, ValidationError
 
@@ -48,6 +50,11 @@ class Usage(BaseModel):
 class Completion(BaseModel):
     choices: list[Choice] = Field(min_length=1)
     usage: Usage
+
+
+def create_http_client() -> httpx.AsyncClient:
+    """Ignore proxy variables, so that a transcript goes to MODEL_BASE_URL and nowhere else."""
+    return httpx.AsyncClient(trust_env=False, verify=ssl.create_default_context())
 
 
 async def request_draft(

@@ -4,6 +4,8 @@ from ipaddress import ip_address, ip_network
 
 from pydantic import HttpUrl
 
+from stillnote.operations.errors import OperationError
+
 PRIVATE_NETWORKS = [
     ip_network(network)
     for network in (
@@ -19,8 +21,12 @@ PRIVATE_NETWORKS = [
 PRIVATE_SUFFIXES = (".localhost", ".local", ".internal", ".home.arpa")
 
 
-def is_safe_model_url(url: HttpUrl) -> bool:
-    return url.scheme == "https" or is_private_host(url.host or "")
+def verify_model_url(url: HttpUrl) -> None:
+    if url.scheme != "https" and not is_private_host(url.host or ""):
+        raise OperationError(
+            f"MODEL_BASE_URL sends transcripts to {url.host} over plain HTTP. "
+            "Use https, or an address on the private network."
+        )
 
 
 def is_private_host(host: str) -> bool:
