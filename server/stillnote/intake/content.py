@@ -1,5 +1,6 @@
 """What a client is asked and what they answer."""
 
+from datetime import datetime
 from typing import Annotated
 
 from stillnote.client_admin.schemas import (
@@ -89,6 +90,27 @@ class ConsentDecision(ConsentStatement):
 class Submission(ApiModel):
     """A completed form as stored. It keeps the wording that the client saw."""
 
+    submitted_at: datetime
     profile: ClientProfile
     reason: str
     consents: list[ConsentDecision]
+
+
+def create_submission(answers: IntakeAnswers, submitted_at: datetime) -> Submission:
+    contact = (answers.emergency_name, answers.emergency_relationship, answers.emergency_phone)
+    return Submission(
+        submitted_at=submitted_at,
+        profile=ClientProfile(
+            full_name=answers.full_name,
+            date_of_birth=answers.date_of_birth,
+            pronouns=answers.pronouns,
+            phone=answers.phone,
+            email=answers.email,
+            emergency_contact=", ".join(filter(None, contact)),
+        ),
+        reason=answers.reason,
+        consents=[
+            ConsentDecision(**dict(statement), is_agreed=answers.consents.is_agreed(statement.kind))
+            for statement in CONSENT_STATEMENTS
+        ],
+    )
