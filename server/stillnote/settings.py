@@ -21,6 +21,7 @@ def validate_master_key(value: SecretStr) -> SecretStr:
 
 
 MasterKey = Annotated[SecretStr, AfterValidator(validate_master_key)]
+CertificateFingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class Settings(BaseSettings):
@@ -29,7 +30,6 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(repr=False)
-    migration_database_url: str | None = Field(default=None, repr=False)
     database_pool_size: int = Field(default=10, ge=1)
     master_key: MasterKey
     previous_master_key: MasterKey | None = None
@@ -37,6 +37,12 @@ class Settings(BaseSettings):
     document_directory: Path
     public_url: str
     region: str = "au"
+    # The phone apps that may use passkeys. Fingerprints are a JSON list of SHA-256 values.
+    apple_team_id: Annotated[str, Field(pattern=r"^[A-Z0-9]{10}$")] | None = None
+    android_certificate_fingerprints: list[CertificateFingerprint] = []
+
+    def list_browser_origins(self) -> list[str]:
+        return [self.public_url]
 
     @field_validator("public_url")
     @classmethod

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Response
 
 from stillnote.auth import biometrics, service
+from stillnote.auth.cookie import SESSION_COOKIE_NAME, set_session_cookie
 from stillnote.auth.models import SessionKind
 from stillnote.auth.schemas import (
     BiometricKeyRequest,
@@ -11,7 +12,6 @@ from stillnote.auth.schemas import (
     SignInResponse,
 )
 from stillnote.dependencies import (
-    SESSION_COOKIE_NAME,
     AnyCaller,
     ConfiguredCodeVerifier,
     Context,
@@ -38,13 +38,7 @@ async def complete_sign_in(
     session, user, token = await service.complete_sign_in(database, context, code_verifier, body)
     is_web = session.kind is SessionKind.WEB
     if is_web:
-        response.set_cookie(
-            SESSION_COOKIE_NAME,
-            token,
-            httponly=True,
-            samesite="strict",
-            secure=context.settings.public_url.startswith("https:"),
-        )
+        set_session_cookie(response, context.settings, token)
     return SignInResponse(
         **dict(service.describe_session(session, user)), token=None if is_web else token
     )

@@ -1,4 +1,6 @@
+import secrets
 from datetime import timedelta
+from typing import Any
 
 from sqlalchemy import delete
 from sqlmodel import col, select
@@ -9,7 +11,13 @@ from stillnote.audit.service import Actor, AuditEntry, commit_with_audit
 from stillnote.auth.authenticator import CodeVerifier
 from stillnote.auth.caller import Caller, get_sign_in_session
 from stillnote.auth.lockout import fail_sign_in, get_user_for_update, require_unlocked
-from stillnote.auth.models import USER_AUTHENTICATOR_SECRET, SignInChallenge, SignInSession, User
+from stillnote.auth.models import (
+    USER_AUTHENTICATOR_SECRET,
+    SessionKind,
+    SignInChallenge,
+    SignInSession,
+    User,
+)
 from stillnote.auth.passwords import verify_password
 from stillnote.auth.schemas import (
     LoginRequest,
@@ -22,6 +30,7 @@ from stillnote.auth.tokens import generate_token, hash_token
 from stillnote.clock import get_current_time
 from stillnote.context import ServerContext
 from stillnote.errors import ApiError
+from stillnote.passkeys.sign_in import create_passkey_options, verify_passkey_assertion
 
 CHALLENGE_DURATION = timedelta(minutes=5)
 SESSION_DURATION = timedelta(hours=12)
@@ -41,17 +50,22 @@ async def start_sign_in(
     database: AsyncSession, context: ServerContext, request: LoginRequest
 ) -> LoginResponse:
     user = await authenticate_password(database, request.email, request.password)
+    passkey_challenge = secrets.token_bytes(32)
+    passkey_options = await create_passkey_options(
+        database, context.settings, user.id, passkey_challenge
+    )
     challenge = SignInChallenge(
         user_id=user.id,
         kind=request.kind,
         device_id=request.device_id,
         device_name=request.device_name,
+        passkey_challenge=passkey_challenge if passkey_options else None,
         expires_at=get_current_time() + CHALLENGE_DURATION,
     )
     await delete_expired_rows(database, SignInChallenge, user)
     database.add(challenge)
     await database.commit()
-    return LoginResponse(challenge_id=challenge.id, passkey_options=None)
+    return LoginResponse(challenge_id=challenge.id, passkey_options=passkey_options)
 
 
 async def authenticate_password(database: AsyncSession, email: str, password: str) -> User:
@@ -82,26 +96,48 @@ async def complete_sign_in(
     if request.code is not None:
         await consume_code(database, context, code_verifier, user, request.code)
     else:
-        await fail_sign_in(database, user, ApiError(401, "invalid_passkey", "The passkey failed."))
+        await require_passkey(database, context, challenge, user, request.passkey_assertion)
 
+    await database.delete(challenge)
+    session, token = await commit_new_session(
+        database,
+        context,
+        user,
+        kind=challenge.kind,
+        device_id=challenge.device_id,
+        device_name=challenge.device_name,
+    )
+    return session, user, token
+
+
+async def commit_new_session(
+    database: AsyncSession,
+    context: ServerContext,
+    user: User,
+    *earlier_entries: AuditEntry,
+    kind: SessionKind,
+    device_id: str,
+    device_name: str,
+) -> tuple[SignInSession, str]:
+    """Sign in a user who has shown both factors, and return the session and its token."""
     token = generate_token()
     session = SignInSession(
         user_id=user.id,
         token_hash=hash_token(token),
-        kind=challenge.kind,
-        device_id=challenge.device_id,
-        device_name=challenge.device_name,
+        kind=kind,
+        device_id=device_id,
+        device_name=device_name,
         expires_at=get_current_time() + SESSION_DURATION,
     )
     user.failed_sign_in_count = 0
     user.locked_until = None
-    await database.delete(challenge)
     await delete_expired_rows(database, SignInSession, user)
     database.add(session)
     audit_key = context.key_store.get_audit_key(user.practice_id)
     actor = Actor(user.practice_id, audit_key, user.id, session.device_id)
-    await commit_with_audit(database, actor, AuditEntry(AuditAction.SIGN_IN, "session", session.id))
-    return session, user, token
+    entry = AuditEntry(AuditAction.SIGN_IN, "session", session.id)
+    await commit_with_audit(database, actor, *earlier_entries, entry)
+    return session, token
 
 
 async def get_challenge_for_update(
@@ -132,6 +168,25 @@ async def consume_code(
         error = ApiError(401, "invalid_code", "code is wrong or was already used.")
         await fail_sign_in(database, user, error)
     user.last_code_step = step
+
+
+async def require_passkey(
+    database: AsyncSession,
+    context: ServerContext,
+    challenge: SignInChallenge,
+    user: User,
+    assertion: dict[str, Any] | None,
+) -> None:
+    is_verified = (
+        assertion is not None
+        and challenge.passkey_challenge is not None
+        and await verify_passkey_assertion(
+            database, context.settings, user.id, challenge.passkey_challenge, assertion
+        )
+    )
+    if not is_verified:
+        error = ApiError(401, "invalid_passkey", "passkeyAssertion failed verification.")
+        await fail_sign_in(database, user, error)
 
 
 async def delete_expired_rows(
