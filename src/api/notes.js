@@ -7,7 +7,7 @@ const DRAFT_TIMEOUT_MS = 70000;
 /**
  * @param {ApiClient} apiClient
  * @param {string} noteId
- * @returns {Promise<Schemas['NoteResponse']>}
+ * @returns {Promise<Schemas['Note']>}
  */
 export async function fetchNote(apiClient, noteId) {
   const { data } = await apiClient.get(`/notes/${noteId}`);
@@ -18,7 +18,7 @@ export async function fetchNote(apiClient, noteId) {
  * Creates the note or appends lines to it.
  *
  * @param {ApiClient} apiClient
- * @param {Schemas['SaveNoteRequest']} body
+ * @param {Schemas['TranscriptRequest']} body
  * @returns {Promise<Schemas['WriteResult']>}
  */
 export async function submitLines(apiClient, body) {
@@ -28,7 +28,7 @@ export async function submitLines(apiClient, body) {
 
 /**
  * @param {ApiClient} apiClient
- * @param {Schemas['SaveRiskScreenRequest']} body
+ * @param {Schemas['RiskScreenRequest']} body
  * @returns {Promise<Schemas['WriteResult']>}
  */
 export async function submitRiskScreen(apiClient, body) {
@@ -39,7 +39,7 @@ export async function submitRiskScreen(apiClient, body) {
 /**
  * @param {ApiClient} apiClient
  * @param {string} noteId
- * @param {Schemas['SaveSectionsRequest']} body
+ * @param {Schemas['SectionsRequest']} body
  * @returns {Promise<Schemas['WriteResult']>}
  */
 export async function submitSections(apiClient, noteId, body) {
@@ -50,8 +50,8 @@ export async function submitSections(apiClient, noteId, body) {
 /**
  * @param {ApiClient} apiClient
  * @param {string} noteId
- * @param {Schemas['DraftRequest']} body
- * @returns {Promise<Schemas['NoteResponse']>}
+ * @param {Schemas['VersionedRequest']} body
+ * @returns {Promise<Schemas['Note']>}
  */
 export async function requestDraft(apiClient, noteId, body) {
   const { data } = await apiClient.post(`/notes/${noteId}/draft`, body, {
@@ -63,8 +63,8 @@ export async function requestDraft(apiClient, noteId, body) {
 /**
  * @param {ApiClient} apiClient
  * @param {string} noteId
- * @param {Schemas['ApproveRequest']} body
- * @returns {Promise<Schemas['SummaryResponse']>}
+ * @param {Schemas['ApprovalRequest']} body
+ * @returns {Promise<Schemas['Summary']>}
  */
 export async function submitApproval(apiClient, noteId, body) {
   const { data } = await apiClient.post(`/notes/${noteId}/approve`, body);
@@ -75,7 +75,7 @@ export async function submitApproval(apiClient, noteId, body) {
  * @param {ApiClient} apiClient
  * @param {string} noteId
  * @param {Schemas['AddendumRequest']} body
- * @returns {Promise<Schemas['SummaryResponse']>}
+ * @returns {Promise<Schemas['Summary']>}
  */
 export async function submitAddendum(apiClient, noteId, body) {
   const { data } = await apiClient.post(`/notes/${noteId}/addenda`, body);

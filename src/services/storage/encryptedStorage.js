@@ -84,10 +84,9 @@ export function createEncryptedStorage({ storage, keychain }) {
   return {
     getAllKeys,
 
-    /** Loads the key. `isEmpty` is true on a first launch and after a reinstall. */
+    /** Loads the key, or creates it if there are no encrypted rows. A failed call can be repeated. */
     async open() {
       await getKey();
-      return { isEmpty: (await getAllKeys()).length === 0 };
     },
 
     async getItem(key) {
