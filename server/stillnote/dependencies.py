@@ -9,12 +9,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stillnote.auth.authenticator import CodeVerifier
 from stillnote.auth.caller import Caller, SessionExpiredError, authenticate_token
+from stillnote.auth.cookie import SESSION_COOKIE_NAME
 from stillnote.auth.models import SessionKind
 from stillnote.context import ServerContext
 from stillnote.drafting.service import Drafter
 from stillnote.errors import ApiError
-
-SESSION_COOKIE_NAME = "stillnote_session"
 
 bearer_scheme = HTTPBearer(scheme_name="phoneSession", auto_error=False)
 cookie_scheme = APIKeyCookie(name=SESSION_COOKIE_NAME, scheme_name="webSession", auto_error=False)

@@ -8,9 +8,9 @@ import httpx
 import pytest
 
 from stillnote.app import create_app
+from stillnote.auth.cookie import SESSION_COOKIE_NAME
 from stillnote.auth.models import SessionKind
 from stillnote.context import ServerContext
-from stillnote.dependencies import SESSION_COOKIE_NAME
 from stillnote.migration import upgrade_database
 from stillnote.settings import Settings
 from tests.databases import create_temporary_database
@@ -24,7 +24,6 @@ def settings(tmp_path_factory):
         upgrade_database(database_url)
         yield Settings(
             database_url=database_url,
-            migration_database_url=None,
             database_pool_size=5,
             master_key=base64.b64encode(os.urandom(32)).decode(),
             key_directory=tmp_path_factory.mktemp("keys"),

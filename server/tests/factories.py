@@ -1,7 +1,6 @@
 import base64
 from dataclasses import dataclass
 from datetime import date, timedelta
-from functools import cache
 from itertools import count
 from uuid import UUID, uuid4
 
@@ -27,6 +26,8 @@ from stillnote.practices.service import add_practice
 PASSWORD = "correct horse battery staple"
 PASSWORD_HASH = PasswordHasher.from_parameters(profiles.CHEAPEST).hash(PASSWORD)
 AUTHENTICATOR_SECRET = b"12345678901234567890"
+BIOMETRIC_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+OTHER_BIOMETRIC_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 PROFILE = ClientProfile(
     full_name="Marguerite Okafor",
@@ -58,11 +59,6 @@ def generate_current_code(secret=AUTHENTICATOR_SECRET):
     return create_totp(secret).generate(get_current_time().timestamp()).decode()
 
 
-@cache
-def get_biometric_key(key_name="default"):
-    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
-
-
 def export_public_key(private_key):
     return private_key.public_key().public_bytes(
         serialization.Encoding.DER, serialization.PublicFormat.SubjectPublicKeyInfo
@@ -75,10 +71,10 @@ class SignedInSession:
     kind: SessionKind
     token: str
 
-    def create_signature(self, age=timedelta(0), key_name="default"):
+    def create_signature(self, age=timedelta(0), private_key=BIOMETRIC_KEY):
         """Return the `signedAt` and `signature` of a biometric check made `age` ago."""
         signed_at = int((get_current_time() - age).timestamp() * 1000)
-        signature = get_biometric_key(key_name).sign(
+        signature = private_key.sign(
             f"{self.id}:{signed_at}".encode(), padding.PKCS1v15(), hashes.SHA256()
         )
         return {"signedAt": signed_at, "signature": base64.b64encode(signature).decode()}
@@ -144,7 +140,7 @@ class Factory:
             "expires_at": get_current_time() + timedelta(hours=12),
         }
         if kind is SessionKind.PHONE:
-            defaults["biometric_public_key"] = export_public_key(get_biometric_key())
+            defaults["biometric_public_key"] = export_public_key(BIOMETRIC_KEY)
         session = SignInSession(
             user_id=(user or self.user).id,
             token_hash=hash_token(token),

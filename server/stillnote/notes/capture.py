@@ -90,7 +90,7 @@ async def start_recording(
 async def discard_note(
     database: AsyncSession, caller: Caller, note_id: UUID, request: DiscardRequest
 ) -> WriteResult:
-    """An unknown `note_id` leaves a discarded row, which refuses a write that is still in flight."""
+    """An unknown `note_id` leaves a discarded row, which refuses any late write."""
     appointment = await writes.get_appointment_for_update(database, caller, request.appointment_id)
     is_new = await writes.insert_note_if_absent(
         database,

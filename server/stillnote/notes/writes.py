@@ -71,7 +71,9 @@ async def find_earlier_result(
     database: AsyncSession, note: SessionNote, request: WriteRequest
 ) -> WriteResult | None:
     earlier = await database.get(NoteRequest, (note.id, request.request_id))
-    return earlier and WriteResult(id=note.id, state=earlier.state, version=earlier.version)
+    if earlier is None:
+        return None
+    return WriteResult(id=note.id, state=earlier.state, version=earlier.version)
 
 
 def remember_result(database: AsyncSession, note: SessionNote, request: WriteRequest) -> None:

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import Row, and_, bindparam, exists, select, union
+from sqlalchemy import Executable, Row, and_, bindparam, exists, select, union
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,7 +25,7 @@ IS_ON_SCHEDULE = and_(
 IS_AWAITING_SUMMARY = and_(col(SessionNote.author_id) == bindparam("user_id"), IS_NOTE_OPEN)
 
 # One row for each appointment that is on the day's schedule, awaits a summary, or both.
-TODAY_QUERY = (
+TODAY_QUERY: Executable = (
     select(
         col(Appointment.id),
         col(Appointment.client_id),
