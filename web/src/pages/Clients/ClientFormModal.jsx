@@ -1,0 +1,102 @@
+import { Button, Stack, Text, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { useNavigate } from 'react-router';
+
+import { createClient, updateClient } from '../../../../src/api/clientAdmin';
+import { apiClient } from '../../apiClient';
+import { FormActions } from '../../components/FormActions';
+import { FormModal } from '../../components/FormModal';
+import { Notice } from '../../components/Notice';
+import { getErrorMessage } from '../../errors';
+import { useClientMutation } from '../../hooks/useClientMutation';
+import { showSuccess } from '../../notifications';
+import {
+  DETAIL_LABELS,
+  DETAIL_VALIDATORS,
+  focusFirstError,
+  MAX_DETAIL_LENGTHS,
+  showFieldErrors,
+} from './clientDetails';
+import { PersonFields } from './PersonFields';
+import { useSameNameClient } from './useSameNameClient';
+
+const FIELDS = Object.keys(DETAIL_LABELS);
+
+/** Edits `client`, or creates one when it is omitted. */
+export function ClientFormModal({ client, onClose }) {
+  const navigate = useNavigate();
+  const form = useForm({
+    initialValues: Object.fromEntries(FIELDS.map(field => [field, client?.[field] ?? ''])),
+    validate: DETAIL_VALIDATORS,
+  });
+  const sameNameClient = useSameNameClient(form.values.fullName, client?.id);
+
+  const save = useClientMutation({
+    mutationFn: values => {
+      // Sending only the edited fields keeps a colleague's concurrent edits to the others.
+      const changes = Object.fromEntries(
+        FIELDS.filter(field => form.isDirty(field)).map(field => [
+          field,
+          field === 'dateOfBirth' ? values[field] || null : values[field],
+        ]),
+      );
+      return client
+        ? updateClient(apiClient, client.id, changes)
+        : createClient(apiClient, changes);
+    },
+    onSuccess: createdClient => {
+      onClose();
+      showSuccess(client ? 'Details saved' : 'Client added');
+      if (!client) {
+        navigate(`/clients/${createdClient.id}`);
+      }
+    },
+    onError: error => showFieldErrors(form, error),
+  });
+
+  return (
+    <FormModal
+      opened
+      onClose={onClose}
+      title={client ? 'Edit details' : 'New client'}
+      isDirty={form.isDirty()}
+      size="lg"
+    >
+      <form
+        onSubmit={form.onSubmit(
+          values => save.mutate(values),
+          errors => focusFirstError(form, errors),
+        )}
+      >
+        <Stack>
+          {!client && (
+            <Text c="dimmed">Only the name is needed. An intake form can fill in the rest.</Text>
+          )}
+          <PersonFields form={form} />
+          <TextInput
+            label={DETAIL_LABELS.emergencyContact}
+            description="Name, relationship and phone number"
+            maxLength={MAX_DETAIL_LENGTHS.emergencyContact}
+            autoComplete="off"
+            {...form.getInputProps('emergencyContact')}
+          />
+          {sameNameClient && save.isIdle && (
+            <Notice color="warning">
+              You already have a client called {sameNameClient.fullName}. Carry on only if this is
+              someone else.
+            </Notice>
+          )}
+          {save.isError && <Notice color="danger">{getErrorMessage(save.error)}</Notice>}
+        </Stack>
+        <FormActions>
+          <Button variant="default" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" loading={save.isPending}>
+            {client ? 'Save' : 'Add client'}
+          </Button>
+        </FormActions>
+      </form>
+    </FormModal>
+  );
+}
