@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getToneColors } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -8,6 +9,7 @@ import { TextButton } from './TextButton';
 
 export function Banner({ message, tone = 'warning', icon: Icon, actionLabel, onAction, style }) {
   const { foreground, background } = getToneColors(useTheme().colors, tone);
+  useAnnouncement(tone === 'danger' || tone === 'warning' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: background }, style]}>
       {Icon && <Icon size={18} color={foreground} />}

@@ -17,7 +17,6 @@ export function SearchField({ value, onChangeText, placeholder, style }) {
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"
-      autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
       style={style}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useStyles, useTheme } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Text } from './Text';
 
@@ -11,6 +12,7 @@ export function TextField({
   icon: Icon,
   error,
   trailing,
+  autoComplete = 'off',
   onFocus,
   onBlur,
   style,
@@ -21,6 +23,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -43,6 +46,8 @@ export function TextField({
         {Icon && <Icon size={18} color={colors.textSecondary} style={styles.icon} />}
         <TextInput
           aria-label={label}
+          autoComplete={autoComplete}
+          importantForAutofill={autoComplete === 'off' ? 'no' : 'yes'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
@@ -55,7 +60,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" variant="label" color="danger">
+        <Text role="alert" aria-live="polite" variant="label" color="danger">
           {error}
         </Text>
       ) : null}
