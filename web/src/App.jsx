@@ -1,7 +1,4 @@
-import 'dayjs/locale/en-au';
-
 import { MantineProvider } from '@mantine/core';
-import { DatesProvider } from '@mantine/dates';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { RouterProvider } from 'react-router/dom';
@@ -19,12 +16,10 @@ export function App() {
       defaultColorScheme="auto"
       getStyleNonce={getStyleNonce}
     >
-      <DatesProvider settings={{ locale: 'en-au', weekendDays: [] }}>
-        <QueryClientProvider client={queryClient}>
-          <Notifications position="bottom-right" />
-          <RouterProvider router={router} />
-        </QueryClientProvider>
-      </DatesProvider>
+      <QueryClientProvider client={queryClient}>
+        <Notifications position="bottom-right" />
+        <RouterProvider router={router} />
+      </QueryClientProvider>
     </MantineProvider>
   );
 }

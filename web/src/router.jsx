@@ -5,11 +5,37 @@ import { StartupScreen } from './components/StartupScreen';
 import { AppLayout } from './layout/AppLayout';
 import { CrashPage } from './pages/CrashPage';
 import { NotFoundPage } from './pages/NotFoundPage';
+import { AdminGate } from './session/AdminGate';
 import { SessionGate } from './session/SessionGate';
 
 const SIGNED_IN_ROUTES = [
   { index: true, element: <Navigate to="/calendar" replace /> },
+  {
+    path: 'calendar',
+    lazy: { Component: async () => (await import('./pages/Calendar/CalendarPage')).CalendarPage },
+  },
   ...CLIENT_ROUTES,
+  {
+    path: 'account',
+    lazy: { Component: async () => (await import('./pages/Account/AccountPage')).AccountPage },
+  },
+  {
+    Component: AdminGate,
+    children: [
+      {
+        path: 'audit-log',
+        lazy: {
+          Component: async () => (await import('./pages/AuditLog/AuditLogPage')).AuditLogPage,
+        },
+      },
+      {
+        path: 'practice',
+        lazy: {
+          Component: async () => (await import('./pages/Practice/PracticePage')).PracticePage,
+        },
+      },
+    ],
+  },
   { path: '*', Component: NotFoundPage },
 ];
 
@@ -25,6 +51,13 @@ export const router = createBrowserRouter(
       HydrateFallback: StartupScreen,
       children: [
         ...PUBLIC_INTAKE_ROUTES,
+        {
+          path: 'invitation',
+          lazy: {
+            Component: async () =>
+              (await import('./pages/Invitation/InvitationPage')).InvitationPage,
+          },
+        },
         {
           element: (
             <SessionGate>

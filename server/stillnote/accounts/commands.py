@@ -7,12 +7,13 @@ from sqlmodel import select
 from stillnote.accounts.invitations import add_user, issue_invitation
 from stillnote.accounts.schemas import InvitationLink, InviteMemberRequest
 from stillnote.audit.models import AuditAction
-from stillnote.audit.service import Actor, AuditEntry, commit_with_audit
+from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.auth.models import User
 from stillnote.context import ServerContext
 from stillnote.operations.environment import run_operation
 from stillnote.operations.errors import OperationError
 from stillnote.operations.key_check import verify_key_store
+from stillnote.operations.maintenance import create_operator_actor
 from stillnote.practices.service import add_practice
 from stillnote.schemas import ApiModel, Email, Name
 from stillnote.time_zones import TimeZoneName
@@ -80,10 +81,9 @@ async def register_practice(context: ServerContext, request: NewPractice) -> Inv
         )
         admin = await add_user(database, practice.id, member)
         link = await issue_invitation(database, admin, context.settings.public_url)
-        audit_key = context.key_store.get_audit_key(practice.id)
         await commit_with_audit(
             database,
-            Actor(practice.id, audit_key, user_id=None, device_id="operator"),
+            create_operator_actor(context, practice.id),
             AuditEntry(AuditAction.EDIT, "practice", practice.id),
             AuditEntry(AuditAction.EDIT, "invitation", admin.id),
         )

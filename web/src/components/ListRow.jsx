@@ -1,10 +1,10 @@
-import { Text } from '@mantine/core';
+import { Text, UnstyledButton } from '@mantine/core';
 import { ChevronRight } from 'lucide-react';
 import { Link } from 'react-router';
 import classes from './ListRow.module.css';
 
-/** One row of a `<Card p={0}>`. With `to` (a route) or `href`, the whole row is a link. */
-export function ListRow({ leading, title, subtitle, trailing, to, href }) {
+/** One row of a `<Card p={0}>`. With `to` (a route), `href` or `onClick`, the whole row responds. */
+export function ListRow({ leading, title, subtitle, trailing, to, href, onClick }) {
   const content = (
     <>
       {leading}
@@ -30,6 +30,13 @@ export function ListRow({ leading, title, subtitle, trailing, to, href }) {
         {content}
         <ChevronRight size={18} color="var(--color-text-secondary)" />
       </Link>
+    );
+  }
+  if (onClick) {
+    return (
+      <UnstyledButton className={linkClassName} onClick={onClick}>
+        {content}
+      </UnstyledButton>
     );
   }
   if (href) {

@@ -13,7 +13,7 @@ export function useCurrentUser() {
 
 /** Loads the app afresh, which drops every record that the page holds in memory. */
 export function restartApp() {
-  window.location.assign(import.meta.env.BASE_URL);
+  window.location.replace(import.meta.env.BASE_URL);
 }
 
 export function useSignOut() {

@@ -8,38 +8,24 @@ import { usePractice } from '../hooks/usePractice';
 import classes from './AppLayout.module.css';
 import { AccountLink, Brand, NavigationLinks } from './Navigation';
 
-function Sidebar({ practice }) {
-  return (
-    <header className={classes.sidebar}>
-      <Brand practiceName={practice?.name} />
-      <NavigationLinks />
-      <CrisisButton lines={practice?.crisisLines} justify="flex-start" px={12} />
-      <AccountLink />
-    </header>
-  );
-}
-
-function TopBar({ practice }) {
-  const [isMenuOpen, menu] = useDisclosure();
+function PhoneMenu({ practiceName }) {
+  const [isOpen, menu] = useDisclosure();
 
   return (
-    <header className={classes.topBar}>
-      <Group gap={4}>
-        <Burger size="sm" w={44} h={44} p={13} onClick={menu.open} aria-label="Open menu" />
-        <BrandMark size={32} />
-      </Group>
-      <CrisisButton lines={practice?.crisisLines} />
+    <Group gap={4}>
+      <Burger size="sm" w={44} h={44} p={13} onClick={menu.open} aria-label="Open menu" />
+      <BrandMark size={32} />
       <Drawer
-        opened={isMenuOpen}
+        opened={isOpen}
         onClose={menu.close}
-        title={<Brand practiceName={practice?.name} />}
+        title={<Brand practiceName={practiceName} />}
         size={300}
         classNames={{ content: classes.drawer, body: classes.drawerBody }}
       >
         <NavigationLinks onNavigate={menu.close} />
         <AccountLink onNavigate={menu.close} />
       </Drawer>
-    </header>
+    </Group>
   );
 }
 
@@ -52,7 +38,18 @@ export function AppLayout() {
       <a href="#content" className={classes.skipLink}>
         Skip to content
       </a>
-      {isPhoneWidth ? <TopBar practice={practice} /> : <Sidebar practice={practice} />}
+      <header className={isPhoneWidth ? classes.topBar : classes.sidebar}>
+        {isPhoneWidth ? (
+          <PhoneMenu practiceName={practice?.name} />
+        ) : (
+          <>
+            <Brand practiceName={practice?.name} />
+            <NavigationLinks />
+          </>
+        )}
+        <CrisisButton lines={practice?.crisisLines} justify="flex-start" px={12} />
+        {!isPhoneWidth && <AccountLink />}
+      </header>
       <main id="content" tabIndex={-1} className={classes.content}>
         <Outlet />
       </main>

@@ -76,15 +76,12 @@ export const theme = createTheme({
   components: {
     ...buildMediumSizeDefaults([
       'Autocomplete',
-      'DateInput',
-      'DatePickerInput',
       'FileInput',
       'NativeSelect',
       'NumberInput',
       'Select',
       'Textarea',
       'TextInput',
-      'TimeInput',
     ]),
     PasswordInput: {
       defaultProps: {

@@ -1,0 +1,29 @@
+import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { usePractice } from '../../hooks/usePractice';
+import { CrisisLinesForm } from './CrisisLinesForm';
+import { TeamSection } from './TeamSection';
+
+export function PracticePage() {
+  const practiceQuery = usePractice();
+  const practice = practiceQuery.data;
+
+  return (
+    <Page
+      title="Practice"
+      subtitle={practice && `${practice.name} · ${practice.timeZone.replaceAll('_', ' ')} time`}
+      maxWidth={820}
+    >
+      <TeamSection />
+      <Section
+        title="Crisis lines"
+        description="Shown in this order on every counsellor’s phone and on intake forms."
+      >
+        <QueryState query={practiceQuery}>
+          {({ crisisLines }) => <CrisisLinesForm crisisLines={crisisLines} />}
+        </QueryState>
+      </Section>
+    </Page>
+  );
+}
