@@ -27,6 +27,8 @@ const TEST_FILES = ['**/*.test.{js,jsx}', '**/testing/**', 'jest.setup.js'];
 
 export default [
   { ignores: ['android/', 'build/', 'ios/', 'server/', 'vendor/', 'src/api/schema.d.ts'] },
+  // The parser fails on Flow interfaces. Codegen validates these files.
+  { ignores: ['src/native/specs/'] },
   js.configs.recommended,
   ...reactNativeConfig,
   {

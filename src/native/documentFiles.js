@@ -6,6 +6,7 @@ const DOWNLOAD_TIMEOUT_MS = 30_000;
 // React Native's image loader on iOS treats a file with no extension as a bundled PNG.
 const FILE_EXTENSIONS = {
   'application/pdf': 'pdf',
+  'image/gif': 'gif',
   'image/jpeg': 'jpg',
   'image/png': 'png',
   'image/webp': 'webp',
