@@ -12,7 +12,7 @@ from fpdf.fonts import TTFFont
 
 FONT_FAMILY = "Inter"
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
-FONT_PATHS = {"": FONT_DIRECTORY / "Inter-Regular.otf", "B": FONT_DIRECTORY / "Inter-Bold.otf"}
+FONT_PATHS = {"": FONT_DIRECTORY / "Inter-Regular.ttf", "B": FONT_DIRECTORY / "Inter-Bold.ttf"}
 
 TEXT_COLOR = "#0F172A"
 SECONDARY_COLOR = "#56657A"

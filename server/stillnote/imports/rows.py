@@ -32,10 +32,10 @@ SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
 AUSTRALIAN_NUMBER_WITHOUT_ZERO = re.compile(r"([23478]\d{8})(\.0)?")
 
 FIELD_PROBLEMS = {
-    "full_name": "The name {} is too long or has characters that can’t be stored.",
-    "date_of_birth": "The date of birth {} isn’t between 1900 and today.",
+    "fullName": "The name {} is too long or has characters that can’t be stored.",
+    "dateOfBirth": "The date of birth {} isn’t between 1900 and today.",
     "pronouns": "The pronouns {} are too long or have characters that can’t be stored.",
-    "emergency_contact": "The emergency contact {} is too long or can’t be stored.",
+    "emergencyContact": "The emergency contact {} is too long or can’t be stored.",
     "email": "{} isn’t an email address.",
     "phone": "{} isn’t a whole phone number.",
 }
@@ -73,18 +73,18 @@ class RowParser:
         )
         emergency_phone = _repair_phone(cells[ImportField.EMERGENCY_PHONE], problems, changes)
         values = {
-            "full_name": full_name,
-            "date_of_birth": self._parse_date(cells[ImportField.DATE_OF_BIRTH], problems),
+            "fullName": full_name,
+            "dateOfBirth": self._parse_date(cells[ImportField.DATE_OF_BIRTH], problems),
             "pronouns": cells[ImportField.PRONOUNS],
             "email": cells[ImportField.EMAIL],
             "phone": _repair_phone(cells[ImportField.PHONE], problems, changes),
-            "emergency_contact": ", ".join(
+            "emergencyContact": ", ".join(
                 filter(None, (cells[ImportField.EMERGENCY_CONTACT], emergency_phone))
             ),
         }
         status = _parse_status(cells[ImportField.STATUS], problems)
         try:
-            values = dict(ClientDetails.model_validate(values, by_alias=False))
+            values = ClientDetails.model_validate(values).model_dump(by_alias=True)
         except ValidationError as error:
             problems += [
                 FIELD_PROBLEMS[str(detail["loc"][0])].format(_quote(str(detail["input"])))

@@ -36,7 +36,12 @@ def read_table(content: bytes, header_row_number: int | None = None) -> Table:
     """Read `content`. The header is detected unless `header_row_number` (or NO_HEADER) is given."""
     text = _decode_text(content)
     delimiter = max(DELIMITERS, key=lambda delimiter: _score_delimiter(text, delimiter))
-    all_rows = list(islice(_read_rows(text, delimiter), LEADING_ROW_COUNT + MAX_ROW_COUNT + 1))
+    all_rows = []
+    for row in islice(_read_rows(text, delimiter), LEADING_ROW_COUNT + MAX_ROW_COUNT + 1):
+        if len(row.cells) > MAX_COLUMN_COUNT:
+            message = f"Row {row.number} exceeds {MAX_COLUMN_COUNT} columns."
+            raise ApiError(422, "import_too_many_columns", message)
+        all_rows.append(row)
     leading_rows = all_rows[:LEADING_ROW_COUNT]
     if header_row_number is None:
         header_row_number = _find_header_row_number(leading_rows)
@@ -72,9 +77,6 @@ def _read_rows(text: str, delimiter: str) -> Iterator[Row]:
     number = 0
     try:
         for number, cells in enumerate(reader, start=1):
-            if len(cells) > MAX_COLUMN_COUNT:
-                message = f"Row {number} exceeds {MAX_COLUMN_COUNT} columns."
-                raise ApiError(422, "import_too_many_columns", message)
             if "".join(cells).strip():
                 yield Row(number, [cell.strip() for cell in cells])
     except csv.Error as error:
