@@ -1,19 +1,18 @@
 import { Button, Card, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { modals } from '@mantine/modals';
 import { History } from 'lucide-react';
 
 import { revokeConsent } from '../../../../src/api/clientAdmin';
 import { CONSENT_KINDS, CONSENT_LABELS, hasValidConsent } from '../../../../src/utils/consents';
 import { formatDate } from '../../../../src/utils/dates';
 import { apiClient } from '../../apiClient';
+import { ConfirmModal } from '../../components/ConfirmModal';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
-import { showError, showSuccess } from '../../notifications';
+import { showSuccess } from '../../notifications';
 import { CONSENT_ICONS } from './consentIcons';
 import { ConsentRow } from './ConsentRow';
 import { GrantConsentModal } from './GrantConsentModal';
@@ -86,22 +85,16 @@ export function ConsentsTab({ client }) {
 
 function ConsentCard({ client, kind }) {
   const [isGranting, grantModal] = useDisclosure();
+  const [isRevoking, revokeModal] = useDisclosure();
   const label = CONSENT_LABELS[kind];
   const isValid = hasValidConsent(client.consents, kind, Date.now());
   const revoke = useClientMutation({
     mutationFn: () => revokeConsent(apiClient, client.id, kind),
-    onSuccess: () => showSuccess(`${label} consent revoked`),
-    onError: error => showError(getErrorMessage(error)),
+    onSuccess: () => {
+      revokeModal.close();
+      showSuccess(`${label} consent revoked`);
+    },
   });
-
-  function confirmRevoke() {
-    modals.openConfirmModal({
-      title: `${label}: revoke consent?`,
-      children: `${CONSENT_TEXTS[kind].revocation} What is already in the record stays.`,
-      labels: { confirm: 'Revoke consent', cancel: 'Keep consent' },
-      onConfirm: () => revoke.mutate(),
-    });
-  }
 
   return (
     <Card p={0} pt={4} role="group" aria-label={`${label} consent`}>
@@ -114,11 +107,22 @@ function ConsentCard({ client, kind }) {
           {isValid ? 'Renew' : 'Record consent'}
         </Button>
         {isValid && (
-          <Button variant="default" loading={revoke.isPending} onClick={confirmRevoke}>
+          <Button variant="default" onClick={revokeModal.open}>
             Revoke
           </Button>
         )}
       </Group>
+      {isRevoking && (
+        <ConfirmModal
+          title={`${label}: revoke consent?`}
+          confirmLabel="Revoke consent"
+          cancelLabel="Keep consent"
+          mutation={revoke}
+          onClose={revokeModal.close}
+        >
+          {CONSENT_TEXTS[kind].revocation} What is already in the record stays.
+        </ConfirmModal>
+      )}
       {isGranting && <GrantConsentModal client={client} kind={kind} onClose={grantModal.close} />}
     </Card>
   );

@@ -1,11 +1,11 @@
 import { Button, Card, Grid, Group, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { modals } from '@mantine/modals';
 import { Archive, ArchiveRestore, Pencil, ScrollText } from 'lucide-react';
 
 import { updateClient } from '../../../../src/api/clientAdmin';
 import { CONSENT_KINDS } from '../../../../src/utils/consents';
 import { apiClient } from '../../apiClient';
+import { ConfirmModal } from '../../components/ConfirmModal';
 import { DetailList } from '../../components/DetailList';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -73,31 +73,44 @@ export function ProfileTab({ client }) {
 }
 
 function StatusButton({ client }) {
+  const [isConfirming, confirmation] = useDisclosure();
   const isClosed = client.status === 'closed';
-  const changeStatus = useClientMutation({
-    mutationFn: status => updateClient(apiClient, client.id, { status }),
-    onSuccess: (_, status) => showSuccess(status === 'closed' ? 'File closed' : 'File reopened'),
+  const close = useClientMutation({
+    mutationFn: () => updateClient(apiClient, client.id, { status: 'closed' }),
+    onSuccess: () => {
+      confirmation.close();
+      showSuccess('File closed');
+    },
+  });
+  const reopen = useClientMutation({
+    mutationFn: () => updateClient(apiClient, client.id, { status: 'active' }),
+    onSuccess: () => showSuccess('File reopened'),
     onError: error => showError(getErrorMessage(error)),
   });
 
-  function confirmClose() {
-    modals.openConfirmModal({
-      title: 'Close this file?',
-      children:
-        'Nothing is deleted, and you can reopen it at any time. Booked sessions stay in the calendar until you cancel them.',
-      labels: { confirm: 'Close file', cancel: 'Keep open' },
-      onConfirm: () => changeStatus.mutate('closed'),
-    });
-  }
-
   return (
-    <Button
-      variant="default"
-      leftSection={isClosed ? <ArchiveRestore size={18} /> : <Archive size={18} />}
-      loading={changeStatus.isPending}
-      onClick={isClosed ? () => changeStatus.mutate('active') : confirmClose}
-    >
-      {isClosed ? 'Reopen file' : 'Close file'}
-    </Button>
+    <>
+      <Button
+        variant="default"
+        leftSection={isClosed ? <ArchiveRestore size={18} /> : <Archive size={18} />}
+        loading={reopen.isPending}
+        onClick={isClosed ? () => reopen.mutate() : confirmation.open}
+      >
+        {isClosed ? 'Reopen file' : 'Close file'}
+      </Button>
+      {isConfirming && (
+        <ConfirmModal
+          title="Close this file?"
+          confirmLabel="Close file"
+          cancelLabel="Keep open"
+          color="primary"
+          mutation={close}
+          onClose={confirmation.close}
+        >
+          Nothing is deleted, and you can reopen it at any time. Booked sessions stay in the
+          calendar until you cancel them.
+        </ConfirmModal>
+      )}
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import { Badge, Button, Card, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { modals } from '@mantine/modals';
 import { ClipboardList, Plus } from 'lucide-react';
 
 import { cancelIntakeLink } from '../../../../src/api/intake';
 import { apiClient } from '../../apiClient';
+import { ConfirmModal } from '../../components/ConfirmModal';
 import { EmptyState } from '../../components/EmptyState';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { ListRow } from '../../components/ListRow';
@@ -13,7 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
 import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
-import { showError, showSuccess } from '../../notifications';
+import { showSuccess } from '../../notifications';
 import { IntakeLinkModal } from './IntakeLinkModal';
 import { describeIntakeForm, hasAnswers, INTAKE_STATUSES, isLinkExpired } from './intakeStatuses';
 import { useIntakeForms } from './useIntakeForms';
@@ -23,6 +23,10 @@ const GROUPS = [
   { title: 'Waiting for the client', statuses: ['sent'] },
   { title: 'Recently reviewed', statuses: ['accepted', 'dismissed'] },
 ];
+
+const ERROR_MESSAGES = {
+  invalid_state: 'This link has just been used or cancelled. Reload the page to see which.',
+};
 
 export function IntakeFormsPage() {
   const query = useIntakeForms();
@@ -96,34 +100,33 @@ function FormGroup({ title, forms }) {
 }
 
 function CancelLinkButton({ form }) {
+  const [isConfirming, confirmation] = useDisclosure();
   const cancel = useClientMutation({
     mutationFn: () => cancelIntakeLink(apiClient, form.id),
     onSuccess: () => showSuccess('Link cancelled'),
-    onError: error =>
-      showError(
-        getErrorMessage(error, {
-          invalid_state: 'This link has just been used or cancelled. Reload the page to see which.',
-        }),
-      ),
   });
 
-  function confirmCancel() {
-    modals.openConfirmModal({
-      title: 'Cancel this link?',
-      children: `${form.client.fullName} won’t be able to use it. You can create a new one at any time.`,
-      labels: { confirm: 'Cancel link', cancel: 'Keep link' },
-      onConfirm: () => cancel.mutate(),
-    });
-  }
-
   return (
-    <Button
-      variant="subtle"
-      aria-label={`Cancel link for ${form.client.fullName}`}
-      loading={cancel.isPending}
-      onClick={confirmCancel}
-    >
-      Cancel link
-    </Button>
+    <>
+      <Button
+        variant="subtle"
+        aria-label={`Cancel link for ${form.client.fullName}`}
+        onClick={confirmation.open}
+      >
+        Cancel link
+      </Button>
+      {isConfirming && (
+        <ConfirmModal
+          title="Cancel this link?"
+          confirmLabel="Cancel link"
+          cancelLabel="Keep link"
+          mutation={cancel}
+          describeError={error => getErrorMessage(error, ERROR_MESSAGES)}
+          onClose={confirmation.close}
+        >
+          {form.client.fullName} won’t be able to use it. You can create a new one at any time.
+        </ConfirmModal>
+      )}
+    </>
   );
 }

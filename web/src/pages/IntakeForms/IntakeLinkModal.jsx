@@ -1,18 +1,17 @@
-import { Button, Select, Stack, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 
 import { createIntakeLink } from '../../../../src/api/intake';
 import { formatDate } from '../../../../src/utils/dates';
 import { apiClient } from '../../apiClient';
+import { ClientSelect } from '../../components/ClientSelect';
 import { CopyLink } from '../../components/CopyLink';
 import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
 import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
-import { searchClients, useSearchableClients } from '../Clients/useSearchableClients';
-
-const MAX_OPTION_COUNT = 50;
+import { useClients } from '../../hooks/useClients';
 
 /** Creates a link for `client`, or asks for a client when it is omitted. */
 export function IntakeLinkModal({ client, onClose }) {
@@ -31,7 +30,7 @@ export function IntakeLinkModal({ client, onClose }) {
           {client ? (
             <Text fw={700}>For {client.fullName}</Text>
           ) : (
-            <ClientSelect readOnly={create.isSuccess} {...form.getInputProps('clientId')} />
+            <ClientField readOnly={create.isSuccess} {...form.getInputProps('clientId')} />
           )}
           {create.isSuccess ? (
             <>
@@ -64,22 +63,12 @@ export function IntakeLinkModal({ client, onClose }) {
   );
 }
 
-function ClientSelect({ error, ...selectProps }) {
-  const query = useSearchableClients();
-  const options = (query.data ?? []).map(({ id, fullName, searchName }) => ({
-    value: id,
-    label: fullName,
-    searchName,
-  }));
+function ClientField({ error, ...selectProps }) {
+  const query = useClients();
   return (
-    <Select
-      label="Client"
-      placeholder="Search by name"
+    <ClientSelect
+      clients={query.data ?? []}
       description="Someone new? Add them in Clients first; a name is enough."
-      searchable
-      data={options}
-      filter={({ search }) => searchClients(options, search).slice(0, MAX_OPTION_COUNT)}
-      nothingFoundMessage={query.isPending ? 'Loading…' : 'No one by that name'}
       error={query.isError ? getErrorMessage(query.error) : error}
       data-autofocus
       {...selectProps}

@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { modals } from '@mantine/modals';
+import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { Check } from 'lucide-react';
 import { Link, useNavigate, useParams } from 'react-router';
@@ -7,6 +7,7 @@ import { Link, useNavigate, useParams } from 'react-router';
 import { acceptIntakeForm, dismissIntakeForm, fetchIntakeForm } from '../../../../src/api/intake';
 import { formatDate, formatDayAndTime } from '../../../../src/utils/dates';
 import { apiClient } from '../../apiClient';
+import { ConfirmModal } from '../../components/ConfirmModal';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -72,6 +73,7 @@ function StatusNotice({ form }) {
 
 function ReviewActions({ form }) {
   const navigate = useNavigate();
+  const [isDismissing, dismissal] = useDisclosure();
   const clientPath = `/clients/${form.client.id}`;
   const accept = useClientMutation({
     mutationFn: () => acceptIntakeForm(apiClient, form.id),
@@ -83,18 +85,7 @@ function ReviewActions({ form }) {
   });
   const dismiss = useClientMutation({
     mutationFn: () => dismissIntakeForm(apiClient, form.id),
-    onError: error => showError(getErrorMessage(error, ERROR_MESSAGES)),
   });
-
-  function confirmDismiss() {
-    modals.openConfirmModal({
-      title: 'Dismiss this form?',
-      children:
-        'Do this if the wrong person filled it in. The client’s file stays as it is, and the form can’t be accepted later.',
-      labels: { confirm: 'Dismiss form', cancel: 'Keep form' },
-      onConfirm: () => dismiss.mutate(),
-    });
-  }
 
   if (form.status !== 'received') {
     return (
@@ -105,7 +96,7 @@ function ReviewActions({ form }) {
   }
   return (
     <>
-      <Button variant="default" loading={dismiss.isPending} onClick={confirmDismiss}>
+      <Button variant="default" onClick={dismissal.open}>
         Dismiss
       </Button>
       <Button
@@ -115,6 +106,19 @@ function ReviewActions({ form }) {
       >
         Accept form
       </Button>
+      {isDismissing && (
+        <ConfirmModal
+          title="Dismiss this form?"
+          confirmLabel="Dismiss form"
+          cancelLabel="Keep form"
+          mutation={dismiss}
+          describeError={error => getErrorMessage(error, ERROR_MESSAGES)}
+          onClose={dismissal.close}
+        >
+          Do this if the wrong person filled it in. The client’s file stays as it is, and the form
+          can’t be accepted later.
+        </ConfirmModal>
+      )}
     </>
   );
 }
