@@ -14,19 +14,19 @@ import { useCapture } from './useCapture';
 
 export function CaptureScreen({ route, navigation }) {
   const capture = useCapture(route.params);
-  const { appointment, note, recording, readiness, hasRecorded, typedText } = capture;
+  const { appointment, note, recording, readiness, hasRecorded, isNoteFinished, typedText } =
+    capture;
   const [chosenMode, setChosenMode] = useState(null);
   const isAtLimit = recording.status === 'stopped' && recording.elapsedMs >= MAX_RECORDING_MS;
-  const isFinished = Boolean(note) && note.state !== 'recording';
 
   useLeaveConfirmation(recording.status === 'listening');
 
   // At the time limit the client may be in the room, so the risk screen waits for a tap.
   useEffect(() => {
-    if (isFinished && !isAtLimit) {
+    if (isNoteFinished && !isAtLimit) {
       navigation.replace('Risk', { noteId: note.id });
     }
-  }, [isFinished, isAtLimit, navigation, note?.id]);
+  }, [isNoteFinished, isAtLimit, navigation, note?.id]);
 
   if (capture.isNoteUnavailable) {
     return <NoteUnavailable title={appointment.client.fullName} {...capture.loadState} />;

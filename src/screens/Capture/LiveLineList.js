@@ -58,7 +58,9 @@ export const LiveLineList = memo(function LiveLineListContent({
       ref={listRef}
       data={lines}
       renderItem={renderLine}
-      ListFooterComponent={partial && <TranscriptLine line={partial} isMuted />}
+      ListFooterComponent={
+        partial && <TranscriptLine line={partial} isMuted style={styles.partial} />
+      }
       maintainVisibleContentPosition={NO_POSITION_TRACKING}
       onScroll={handleScroll}
       onContentSizeChange={followNewestLine}
@@ -91,4 +93,8 @@ function BookmarkableLine({ noteId, line, lineIndex, isBookmarked }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.xs },
+  // Matches the bookmark's column, so that a partial does not rewrap when it becomes a line.
+  partial: { paddingRight: 40 },
+});

@@ -63,5 +63,5 @@ export function LiveTranscript({ note, lines, partial, status }) {
 const styles = StyleSheet.create({
   section: { flexGrow: 1, marginTop: -SPACING.sm },
   placeholder: { paddingVertical: SPACING.xl },
-  card: { flexGrow: 1, minHeight: 160, overflow: 'hidden' },
+  card: { flexGrow: 1, minHeight: 120, overflow: 'hidden' },
 });

@@ -5,12 +5,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { TextButton } from '../../components/TextButton';
+import { SPACING } from '../../theme/tokens';
 import { ActionRow } from '../Session/ActionRow';
 import { useDiscardNote } from '../Session/useDiscardNote';
 import { BlockerNotice } from './BlockerNotice';
@@ -45,16 +47,17 @@ export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
     if (status === 'ready') {
       return <Button label="Start recording" icon={Mic} onPress={capture.startRecording} />;
     }
+    const isPaused = status === 'paused';
     const isStopping = status === 'stopping' || status === 'stopped';
     return (
       <>
-        {status === 'paused' ? (
+        {isPaused ? (
           <Button
             label="Resume"
             icon={Mic}
-            variant="tonal"
             isDisabled={readiness.blocker !== null}
             onPress={capture.startRecording}
+            style={styles.button}
           />
         ) : (
           <Button
@@ -63,9 +66,17 @@ export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
             variant="tonal"
             isDisabled={isStopping}
             onPress={recording.pause}
+            style={styles.button}
           />
         )}
-        <Button label="Stop" icon={Square} isLoading={isStopping} onPress={capture.finish} />
+        <Button
+          label="Stop"
+          icon={Square}
+          variant={isPaused && !isBlocked ? 'tonal' : 'filled'}
+          isLoading={isStopping}
+          onPress={capture.finish}
+          style={styles.button}
+        />
       </>
     );
   }
@@ -100,3 +111,8 @@ export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps both buttons on one row, and at one width, on a narrow phone.
+  button: { minWidth: 104, paddingHorizontal: SPACING.xs },
+});

@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -22,8 +22,12 @@ const STATUS_BADGES = {
   stopped: { label: 'Stopped', tone: 'neutral', icon: Check },
 };
 
+// Below this window height the full card would leave no room for the transcript.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
 export function TimerCard({ status, signal, elapsedMs }) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 
   if (signal === 'stalled') {
     return (
@@ -41,7 +45,7 @@ export function TimerCard({ status, signal, elapsedMs }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View aria-live="polite">
         <Badge {...STATUS_BADGES[status]} />
       </View>
@@ -49,13 +53,15 @@ export function TimerCard({ status, signal, elapsedMs }) {
         role="timer"
         color={status === 'listening' ? 'text' : 'textSecondary'}
         maxFontSizeMultiplier={1.2}
-        style={styles.time}
+        style={[styles.time, isCompact && styles.compactTime]}
       >
         {formatOffset(elapsedMs)}
       </Text>
-      <LevelMeter key={status} isListening={status === 'listening'} />
+      {!isCompact && <LevelMeter key={status} isListening={status === 'listening'} />}
       <View style={styles.privacy}>
-        <ShieldCheck size={15} color={colors.textSecondary} />
+        {!isCompact && (
+          <ShieldCheck size={15} color={colors.textSecondary} style={styles.privacyIcon} />
+        )}
         <Text variant="caption" style={styles.privacyText}>
           Audio stays on this phone and is never saved
         </Text>
@@ -67,6 +73,15 @@ export function TimerCard({ status, signal, elapsedMs }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.sm },
   time: { fontSize: 48, lineHeight: 56, fontWeight: '800', fontVariant: ['tabular-nums'] },
-  privacy: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  compactCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    padding: SPACING.md,
+  },
+  compactTime: { fontSize: 32, lineHeight: 40 },
+  privacy: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  privacyIcon: { flexShrink: 0 },
   privacyText: { flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -49,7 +48,7 @@ export function TypedNotesView({ header, capture, onChangeMode }) {
     >
       <StorageFailureBanner />
       <Card>
-        <SectionHeading title="Session notes" />
+        <Text variant="section">Session notes</Text>
         <LongTextField
           label="Session notes"
           isLabelHidden

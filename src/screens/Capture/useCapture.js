@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useShowToast } from '../../context/ToastContext';
 import { useNote } from '../../hooks/useNote';
 import { RESUMED_TEXT } from '../../services/recording/interruptions';
+import { selectIsLocked } from '../../store/lock/lockSlice';
 import {
   appendLine,
   markRecordingStarted,
+  saveCheckpoint,
   saveUnsentText,
   selectLines,
   startNote,
@@ -19,6 +21,7 @@ import { useRecordingReadiness } from './useRecordingReadiness';
 /** The state and actions of the capture screen. A note exists only after the first action. */
 export function useCapture({ appointment, noteId: initialNoteId }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const [noteId, setNoteId] = useState(initialNoteId);
@@ -28,9 +31,13 @@ export function useCapture({ appointment, noteId: initialNoteId }) {
     clientId: appointment.client.id,
     recordingStartedAt: note?.recordingStartedAt,
   });
+  const isNoteFinished = Boolean(note) && note.state !== 'recording';
   const recording = useRecording({
     initialElapsedMs: Math.max(note?.elapsedMs ?? 0, lines.at(-1)?.offsetMs ?? 0),
+    isNoteFinished,
     onLine: saveLine,
+    onCheckpoint: (id, checkpoint) =>
+      dispatch(saveCheckpoint({ noteId: id, ...checkpoint })).catch(reportSaveError),
   });
   const typedText = note?.unsentText ?? '';
 
@@ -40,18 +47,21 @@ export function useCapture({ appointment, noteId: initialNoteId }) {
     return id;
   }
 
+  function reportSaveError() {
+    // A last result can arrive after the note was discarded and the screen was left.
+    if (navigation.isFocused()) {
+      showToast('A line couldn’t be added to the transcript.', { tone: 'danger' });
+    }
+  }
+
   function saveLine(id, line) {
-    dispatch(appendLine({ noteId: id, ...line })).catch(() => {
-      // A last line can arrive after the note was discarded and the screen was left.
-      if (navigation.isFocused()) {
-        showToast('A line couldn’t be added to the transcript.', { tone: 'danger' });
-      }
-    });
+    dispatch(appendLine({ noteId: id, ...line })).catch(reportSaveError);
   }
 
   async function startRecording() {
     const isPermitted = await readiness.ensurePermission();
-    if (!isPermitted || !navigation.isFocused()) {
+    // The counsellor may have left, or the app may have locked, during the permission prompt.
+    if (!isPermitted || !navigation.isFocused() || selectIsLocked(store.getState())) {
       return;
     }
     const id = ensureNote();
@@ -94,6 +104,7 @@ export function useCapture({ appointment, noteId: initialNoteId }) {
     appointment,
     note,
     isNoteUnavailable: Boolean(noteId) && !note,
+    isNoteFinished,
     loadState,
     lines,
     readiness,

@@ -6,7 +6,6 @@ import {
   createRecordingController,
   createRecordingState,
 } from '../../services/recording/recordingController';
-import { saveCheckpoint } from '../../store/notes';
 import { recordingStatusChanged } from '../../store/recording';
 
 const STORE_STATUSES = {
@@ -18,16 +17,18 @@ const STORE_STATUSES = {
 };
 
 /** Connects a recording controller to the store for as long as the screen is mounted. */
-export function useRecording({ initialElapsedMs, onLine }) {
+export function useRecording({ initialElapsedMs, isNoteFinished, onLine, onCheckpoint }) {
   const dispatch = useDispatch();
   const { recognizer, appState, keepAwake } = useServices();
   const controllerRef = useRef(null);
   const [liveState, setLiveState] = useState(null);
   const state = liveState ?? createRecordingState(initialElapsedMs);
 
+  // A deferred sign-out follows 'idle', so the transcript must be closed before it.
+  const storeStatus = isNoteFinished ? 'idle' : STORE_STATUSES[state.status];
   useEffect(() => {
-    dispatch(recordingStatusChanged(STORE_STATUSES[state.status]));
-  }, [dispatch, state.status]);
+    dispatch(recordingStatusChanged(storeStatus));
+  }, [dispatch, storeStatus]);
 
   useEffect(
     () => () => {
@@ -45,14 +46,11 @@ export function useRecording({ initialElapsedMs, onLine }) {
       onChange: setLiveState,
       onLine: line => onLine(noteId, line),
       onCheckpoint: partial =>
-        dispatch(
-          saveCheckpoint({
-            noteId,
-            partialText: partial?.text ?? '',
-            offsetMs: partial?.offsetMs ?? 0,
-            elapsedMs: controller.getElapsedMs(),
-          }),
-        ),
+        onCheckpoint(noteId, {
+          partialText: partial?.text ?? '',
+          offsetMs: partial?.offsetMs ?? 0,
+          elapsedMs: controller.getElapsedMs(),
+        }),
     });
     return controller;
   }

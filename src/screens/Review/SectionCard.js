@@ -4,16 +4,17 @@ import Link from 'lucide-react-native/icons/link';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/plural';
-import { isRiskScreenComplete } from '../../utils/risk';
+import { getRatingLabel, getRatingTone, isRiskScreenComplete } from '../../utils/risk';
 import { MAX_SECTION_LENGTH } from '../../utils/sections';
 import { LongTextField } from '../Session/LongTextField';
-import { RatingBadge, RiskRecord } from '../Session/RiskRecord';
+import { RiskRecord } from '../Session/RiskRecord';
 import {
   countSources,
   getDraftedSentences,
@@ -40,6 +41,7 @@ export function SectionCard({ note, section, ...fieldProps }) {
       label={sourcesLabel}
       accessibilityLabel={`${sourcesLabel} for ${section.label}`}
       icon={Link}
+      style={styles.headingButton}
       isDisabled={fieldProps.isReadOnly}
       onPress={() => navigation.navigate('Sources', { noteId: note.id, section: section.key })}
     />
@@ -66,9 +68,12 @@ export function RiskSectionCard({ note, section, ...fieldProps }) {
 
   const trailing = (
     <View style={styles.riskActions}>
-      {riskScreen?.rating && <RatingBadge rating={riskScreen.rating} />}
+      {riskScreen?.rating && (
+        <Badge label={getRatingLabel(riskScreen.rating)} tone={getRatingTone(riskScreen.rating)} />
+      )}
       <TextButton
         label="Change"
+        style={styles.headingButton}
         accessibilityLabel="Change the risk screen"
         isDisabled={fieldProps.isReadOnly}
         onPress={() => navigation.navigate('Risk', { noteId: note.id })}
@@ -107,8 +112,10 @@ function SectionField({ note, section, isReadOnly, onChangeText }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: 14 },
-  heading: { minHeight: 44, marginBottom: -6 },
+  card: { gap: 10, paddingVertical: 14 },
+  heading: { zIndex: 1, minHeight: 0, rowGap: SPACING.xs },
+  // The touch target extends into the card's padding instead of adding to its height.
+  headingButton: { marginVertical: -10 },
   riskActions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   proseBox: {
     marginHorizontal: -9,

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextButton } from '../../components/TextButton';
 import { getFirstName } from '../../utils/names';
@@ -39,6 +38,7 @@ function QuotePicker({ note }) {
   const { query, setQuery, lineIndexes: matchingIndexes } = useTranscriptSearch(lines);
   const [filter, setFilter] = useState('all');
   const [isTyping, setIsTyping] = useState(note.unsentText.trim() !== '' || lines.length === 0);
+  const quotableLineCount = useMemo(() => lines.filter(isLineQuotable).length, [lines]);
   const firstName = getFirstName(note.appointment.client.fullName);
 
   if (isTyping) {
@@ -65,21 +65,18 @@ function QuotePicker({ note }) {
     return isAttached(lineIndex) ? removeQuote(lineIndex) : setQuote({ lineIndex, text });
   }
 
-  const listHeader = (
-    <>
-      <SearchField placeholder="Search the transcript" value={query} onChangeText={setQuery} />
-      <SegmentedControl
-        label="Lines to show"
-        isOnBackground
-        value={filter}
-        onChange={setFilter}
-        options={[
-          { value: 'all', label: 'All' },
-          { value: 'bookmarked', label: `Bookmarked ${note.bookmarks.length}` },
-          { value: 'attached', label: `Attached ${quotes.length}` },
-        ]}
-      />
-    </>
+  const filterControl = (
+    <SegmentedControl
+      label="Lines to show"
+      isOnBackground
+      value={filter}
+      onChange={setFilter}
+      options={[
+        { value: 'all', label: `All ${quotableLineCount}` },
+        { value: 'bookmarked', label: `Bookmarked ${note.bookmarks.length}` },
+        { value: 'attached', label: `Attached ${quotes.length}` },
+      ]}
+    />
   );
 
   return (
@@ -106,7 +103,9 @@ function QuotePicker({ note }) {
       }
     >
       <LineList
-        header={listHeader}
+        query={query}
+        onChangeQuery={setQuery}
+        header={filterControl}
         lineIndexes={matchingIndexes.filter(isInFilter)}
         renderLine={lineIndex => (
           <QuotableLine

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -20,6 +21,7 @@ export function RatingCard({ note, riskScreen, problem, onLayout }) {
   const openCrisisSheet = useOpenCrisisSheet();
   const { rating, quotes, lines } = riskScreen;
   const firstName = getFirstName(note.appointment.client.fullName);
+  const openQuotes = () => navigation.navigate('Quotes', { noteId: note.id });
   const problemMessage = {
     risk_screen_required: 'Choose a rating to continue.',
     quote_required: `A ${rating} rating needs a quote. Add at least one thing that ${firstName} said.`,
@@ -35,25 +37,30 @@ export function RatingCard({ note, riskScreen, problem, onLayout }) {
         onChange={riskScreen.setRating}
       />
       {rating === 'high' && (
-        <Banner
-          tone="danger"
-          icon={Phone}
-          message={`If ${firstName} may not be safe right now, call for support before they leave.`}
-          actionLabel="Show crisis lines"
-          onAction={() => openCrisisSheet()}
-        />
+        <>
+          <Text role="alert">{`If ${firstName} may not be safe right now, a crisis line can help.`}</Text>
+          <Button
+            label="Show crisis lines"
+            icon={Phone}
+            variant="danger"
+            onPress={() => openCrisisSheet()}
+          />
+        </>
       )}
       {problemMessage && <Banner tone="danger" icon={CircleAlert} message={problemMessage} />}
       <View style={styles.quoteHeading}>
         <Text variant="bodyStrong" style={styles.quoteTitle}>{`In ${firstName}’s words`}</Text>
-        <TextButton
-          label="Add quote"
-          icon={Plus}
-          onPress={() => navigation.navigate('Quotes', { noteId: note.id })}
-        />
+        <TextButton label="Add quote" icon={Plus} onPress={openQuotes} />
       </View>
       {quotes.length === 0 && !problemMessage && (
         <Text variant="secondary">A moderate or high rating needs at least one quote.</Text>
+      )}
+      {note.unsentText.trim() !== '' && (
+        <Banner
+          message="A quote you typed isn’t attached yet."
+          actionLabel="Finish it"
+          onAction={openQuotes}
+        />
       )}
       {quotes.map(quote => (
         <AttachedQuote

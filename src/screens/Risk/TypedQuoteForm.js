@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { MAX_LINE_LENGTH, sanitizeText } from '../../services/sync/textRules';
@@ -66,6 +67,7 @@ export function TypedQuoteForm({ note, lines, onAttach, onShowTranscript }) {
       }
       footer={<Button label="Attach quote" isLoading={isSaving} onPress={attachQuote} />}
     >
+      <StorageFailureBanner />
       <Card>
         <LongTextField
           label={`What ${firstName} said`}

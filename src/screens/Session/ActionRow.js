@@ -11,6 +11,8 @@ export function ActionRow({ children }) {
 
 const styles = StyleSheet.create({
   row: {
+    // Keeps the part that overlaps the footer's padding tappable.
+    zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

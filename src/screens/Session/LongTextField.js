@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { TextField } from '../../components/TextField';
 
 /** A multiline field that refuses text above `maxLength` and says so, instead of cutting it off. */
-export function LongTextField({ maxLength, onChangeText, error, ...fieldProps }) {
+export function LongTextField({ value, maxLength, onChangeText, error, ...fieldProps }) {
   const [isTooLong, setIsTooLong] = useState(false);
 
   function handleChangeText(text) {
-    setIsTooLong(text.length > maxLength);
-    if (text.length <= maxLength) {
+    // Text moved here from a conflict can start above the limit, and must be able to shrink.
+    const isAccepted = text.length <= Math.max(maxLength, value.length - 1);
+    setIsTooLong(!isAccepted);
+    if (isAccepted) {
       onChangeText(text);
     }
   }
@@ -20,6 +22,7 @@ export function LongTextField({ maxLength, onChangeText, error, ...fieldProps })
       scrollEnabled={false}
       autoComplete="off"
       importantForAutofill="no"
+      value={value}
       onChangeText={handleChangeText}
       error={isTooLong ? lengthError : error}
       {...fieldProps}

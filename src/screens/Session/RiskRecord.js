@@ -1,21 +1,14 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { QuoteBlock } from '../../components/QuoteBlock';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/tokens';
-import { getAnswerLabel, getRatingLabel, getRatingTone, RISK_ITEMS } from '../../utils/risk';
+import { getAnswerLabel, RISK_ITEMS } from '../../utils/risk';
 
 export function getQuoteCaption(quote) {
   return quote.inputType === 'typed' ? 'Typed by the counsellor' : null;
-}
-
-export function RatingBadge({ rating }) {
-  return (
-    <Badge label={`Risk: ${getRatingLabel(rating).toLowerCase()}`} tone={getRatingTone(rating)} />
-  );
 }
 
 /** The read-only quotes and answers of a risk screen. */
@@ -34,7 +27,9 @@ export function RiskRecord({ riskScreen }) {
       <View style={styles.answers}>
         {RISK_ITEMS.map(({ key, label }) => (
           <View key={key} accessible style={styles.answer}>
-            <Text variant="secondary">{label}</Text>
+            <Text variant="secondary" style={styles.answerLabel}>
+              {label}
+            </Text>
             <Text
               variant="label"
               color={riskScreen.answers[key] === 'notAsked' ? 'textSecondary' : 'text'}
@@ -50,11 +45,7 @@ export function RiskRecord({ riskScreen }) {
 
 const styles = StyleSheet.create({
   lock: { marginTop: 13, marginRight: SPACING.md },
-  answers: { gap: 6 },
-  answer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  answers: { gap: 6, paddingVertical: SPACING.xs },
+  answer: { flexDirection: 'row', gap: SPACING.md },
+  answerLabel: { flex: 1 },
 });

@@ -29,8 +29,14 @@ export function TranscriptLine({ line, isMuted = false, trailing, style, childre
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 44, flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: 11 },
-  time: { minWidth: 36, lineHeight: 22, fontVariant: ['tabular-nums'] },
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  time: { minWidth: 40, lineHeight: 22, fontVariant: ['tabular-nums'] },
   content: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   interruption: { lineHeight: 22 },
 });

@@ -18,7 +18,7 @@ const MESSAGES = {
 /** Explains why an approval or an addendum was not accepted. */
 export function getSignedWriteMessage(error) {
   if (isConnectionError(error)) {
-    return 'The server couldn’t be reached. Your writing is saved; try again when you’re connected.';
+    return 'This needs a connection. Your writing is saved, so try again when you’re online.';
   }
   return MESSAGES[error.code] ?? 'That didn’t go through. Your writing is saved; try again.';
 }

@@ -23,8 +23,9 @@ import { Text } from '../../components/Text';
 import { selectAddendumText } from '../../store/notes';
 import { SPACING } from '../../theme/tokens';
 import { formatDate, formatTime } from '../../utils/dates';
+import { getRatingLabel, getRatingTone } from '../../utils/risk';
 import { SECTIONS } from '../../utils/sections';
-import { RatingBadge, RiskRecord } from '../Session/RiskRecord';
+import { RiskRecord } from '../Session/RiskRecord';
 import { useSummary } from './useSummary';
 
 function formatTimestamp(date) {
@@ -122,12 +123,13 @@ export function SummaryScreen({ route, navigation }) {
 
 function ApprovedSection({ section, summary }) {
   const text = summary.sections[section.key].trim();
+  const { rating } = summary.riskScreen;
   const isRisk = section.key === 'risk';
   return (
     <Card style={styles.card}>
       <SectionHeading
         title={section.label}
-        trailing={isRisk && <RatingBadge rating={summary.riskScreen.rating} />}
+        trailing={isRisk && <Badge label={getRatingLabel(rating)} tone={getRatingTone(rating)} />}
         style={styles.heading}
       />
       {isRisk && <RiskRecord riskScreen={summary.riskScreen} />}

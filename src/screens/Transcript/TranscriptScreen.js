@@ -6,7 +6,6 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { selectLines } from '../../store/notes';
 import { NoteLoader } from '../Session/NoteLoader';
 import { TranscriptLine } from '../Session/TranscriptLine';
@@ -46,9 +45,8 @@ function Transcript({ note }) {
       <LineList
         lineIndexes={lineIndexes}
         renderLine={lineIndex => <TranscriptLine line={lines[lineIndex]} />}
-        header={
-          <SearchField placeholder="Search the transcript" value={query} onChangeText={setQuery} />
-        }
+        query={query}
+        onChangeQuery={setQuery}
         emptyState={<EmptyState {...(lines.length === 0 ? NO_LINES_CONTENT : NO_MATCH_CONTENT)} />}
       />
     </Screen>
