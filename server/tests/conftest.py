@@ -77,9 +77,10 @@ async def create_http_client(app, settings):
     """Return a function that opens an HTTP client, signed in if it is given a session."""
     async with AsyncExitStack() as stack:
 
-        def create(session=None):
+        def create(session=None, raise_app_exceptions=True):
             client = httpx.AsyncClient(
-                transport=httpx.ASGITransport(app), base_url=settings.public_url
+                transport=httpx.ASGITransport(app, raise_app_exceptions),
+                base_url=settings.public_url,
             )
             if session and session.kind is SessionKind.PHONE:
                 client.headers["Authorization"] = f"Bearer {session.token}"

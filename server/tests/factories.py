@@ -11,6 +11,7 @@ from sqlmodel import select
 
 from stillnote.appointments.models import APPOINTMENT_TYPE, Appointment, AppointmentStatus
 from stillnote.audit.models import AuditEvent
+from stillnote.audit.verification import find_first_broken_event
 from stillnote.auth.authenticator import create_totp
 from stillnote.auth.models import USER_AUTHENTICATOR_SECRET, SessionKind, SignInSession, User
 from stillnote.auth.tokens import generate_token, hash_token
@@ -119,6 +120,11 @@ class Factory:
         query = select(AuditEvent).filter_by(practice_id=self.practice.id, **filters)
         async with self.context.session_factory() as database:
             return (await database.exec(query.order_by(AuditEvent.sequence))).all()
+
+    async def find_broken_audit_event(self):
+        audit_key = self.context.key_store.get_audit_key(self.practice.id)
+        async with self.context.session_factory() as database:
+            return await find_first_broken_event(database, self.practice.id, audit_key)
 
     async def create_user(self, **columns):
         user_id = uuid4()
