@@ -16,7 +16,13 @@ const USERS = [buildUser(), buildUser({ id: 'user-sarah', email: 'sarah@example.
 function createFaultyPhone() {
   const phone = createTestPhone(createFakeApi({ users: USERS, appointments: [] }));
   const { storage, keychain } = phone.services;
-  const device = { writes: [], transfers: [], failingReadPattern: null, hasWriteFailed: false };
+  const device = {
+    writes: [],
+    transfers: [],
+    failingReadPattern: null,
+    hasWriteFailed: false,
+    isDraftSent: false,
+  };
 
   for (const name of ['setItem', 'removeItem']) {
     const write = storage[name];
@@ -48,6 +54,7 @@ function createFaultyPhone() {
 
   const waitForTransfer = () => new Promise(resolve => device.transfers.push(resolve));
   phone.transport.send = async config => {
+    device.isDraftSent ||= config.url.endsWith('/draft');
     const fault = await waitForTransfer();
     if (fault === 'serverError') {
       const response = { status: 503, data: '', headers: {}, config };
@@ -119,10 +126,15 @@ export function createScheduleRunner() {
       const action = notes.editSection({ noteId: note.id, section: 'plan', text: edit.text });
       dispatchAndTrack(history.edits, edit, action);
     },
-    requestDraft(note, history) {
+    async requestDraft(note, history) {
       stopRecording(note, history);
       phone.dispatch(notes.saveRiskScreen({ noteId: note.id, ...buildRiskScreen() }));
-      Promise.allSettled([phone.dispatch(notes.draftNote({ noteId: note.id }))]);
+      device.isDraftSent = false;
+      const draft = notes.draftNote({ noteId: note.id });
+      Promise.allSettled([phone.dispatch(draft)]);
+      // Random steps would rarely get past the writes that precede the request.
+      await flushPromises();
+      await completeOperations(Infinity, () => device.isDraftSent);
     },
     discardNote({ id, appointment }, history) {
       dispatchAndTrack(history.discards, {}, notes.discardNote({ noteId: id, appointment }));
@@ -138,8 +150,8 @@ export function createScheduleRunner() {
     await phone.restart();
   }
 
-  async function completeOperations(roundCount) {
-    for (let round = 0; round < roundCount; round += 1) {
+  async function completeOperations(roundCount, isDone = () => false) {
+    for (let round = 0; round < roundCount && !isDone(); round += 1) {
       const operations = [...device.writes.splice(0), ...device.transfers.splice(0)];
       if (operations.length === 0) {
         return;
@@ -165,7 +177,7 @@ export function createScheduleRunner() {
   function changeNote({ name, noteIndex }) {
     const liveNotes = phone.select(notes.selectOwnNotes).filter(note => note.state !== 'discarded');
     const note = liveNotes[noteIndex] ?? startNote();
-    noteCommands[name](note, histories.get(note.appointment.id));
+    return noteCommands[name](note, histories.get(note.appointment.id));
   }
 
   const userCommands = {
@@ -205,7 +217,7 @@ export function createScheduleRunner() {
     if (command.type in environmentCommands) {
       await environmentCommands[command.type](command);
     } else if (getUserId()) {
-      userCommands[command.type](command);
+      await userCommands[command.type](command);
     } else if (phone.select(state => state.auth.status) === 'signedOut') {
       await phone.signIn();
     }

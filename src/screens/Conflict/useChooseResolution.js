@@ -3,16 +3,9 @@ import { useDispatch, useStore } from 'react-redux';
 
 import { useShowDialog } from '../../context/DialogContext';
 import { useShowToast } from '../../context/ToastContext';
-import { selectNote } from '../../store/notes';
-import { isRiskScreenComplete } from '../../utils/risk';
+import { selectTodayWithLocalNotes } from '../../store/notes';
 import { returnToToday } from '../Session/sessionNavigation';
-
-function getNextRoute({ id, state, appointment, riskScreen }) {
-  if (state === 'recording') {
-    return ['Capture', { appointment, noteId: id }];
-  }
-  return [isRiskScreenComplete(riskScreen) ? 'Review' : 'Risk', { noteId: id }];
-}
+import { getNoteRoute } from '../Today/schedule';
 
 /** Returns a function that confirms a choice from `describeConflict`, applies it and moves on. */
 export function useChooseResolution() {
@@ -31,8 +24,10 @@ export function useChooseResolution() {
     if (confirmation && !(await confirmChoice(confirmation))) {
       return;
     }
-    const keptNote = selectNote(store.getState(), await dispatch(action));
-    const nextRoute = keptNote ? getNextRoute(keptNote) : route;
+    const keptNoteId = await dispatch(action);
+    const { notes } = selectTodayWithLocalNotes(store.getState(), null);
+    const keptNote = notes.find(note => note.id === keptNoteId);
+    const nextRoute = keptNote ? getNoteRoute(keptNote) : route;
     if (!navigation.isFocused()) {
       return;
     }

@@ -68,7 +68,9 @@ function expectNoteOnServer(serverNotes, history) {
 }
 
 function expectViewOnServer(viewEvents, { entityId, userId, isSaved }) {
-  const userIds = viewEvents.filter(event => event.entityId === entityId).map(e => e.userId);
+  const userIds = viewEvents
+    .filter(event => event.entityId === entityId)
+    .map(event => event.userId);
   expect(isSaved ? [[userId]] : [[userId], []]).toContainEqual(userIds);
 }
 
