@@ -27,6 +27,7 @@ export function createRootReducer({ storage, encryptedStorage }) {
       {
         ...NO_TIMEOUT,
         key: 'cache',
+        keyPrefix: '',
         storage: createCacheStorage(encryptedStorage),
         serialize: false,
         deserialize: false,

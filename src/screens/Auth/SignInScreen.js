@@ -29,6 +29,7 @@ export function SignInScreen() {
         titleVariant="display"
         message="Stay with your client. The notes can follow."
       />
+      {form.signOutReason && <SignInNotice code={form.signOutReason} />}
       <Card style={styles.card}>
         <TextField
           label="Email"
@@ -65,7 +66,7 @@ export function SignInScreen() {
             />
           }
         />
-        {form.notice && <SignInNotice {...form.notice} />}
+        {form.error && <SignInNotice code={form.error.code} details={form.error.details} />}
         <Button label="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />
       </Card>
     </Screen>

@@ -34,23 +34,14 @@ export function useSignInForm() {
     }
   }
 
-  function getNotice() {
-    if (!isOnline) {
-      return { code: 'offline' };
-    }
-    if (error) {
-      return { code: error.code, details: error.details };
-    }
-    return signOutReason && !isSubmitting ? { code: signOutReason } : null;
-  }
-
   return {
     email,
     setEmail,
     password,
     setPassword,
     fieldErrors: isValidated ? fieldErrors : {},
-    notice: getNotice(),
+    signOutReason: isValidated ? null : signOutReason,
+    error: isOnline ? error : { code: 'offline' },
     isSubmitting,
     submitForm,
   };

@@ -3,6 +3,7 @@ import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 
 import { formatDate } from '../../utils/dates';
+import { formatFileSize } from '../../utils/fileSize';
 
 const PDF_TYPE = { viewer: 'pdf', label: 'PDF', icon: FileText };
 const IMAGE_TYPE = { viewer: 'image', label: 'Image', icon: FileImage };
@@ -18,11 +19,6 @@ const DOCUMENT_TYPES = {
 
 export function getDocumentType(mimeType) {
   return DOCUMENT_TYPES[mimeType] ?? UNSUPPORTED_TYPE;
-}
-
-function formatFileSize(sizeBytes) {
-  const kilobytes = Math.ceil(sizeBytes / 1000);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
 
 /** 'PDF · 48 KB · 3 Jan 2027' */

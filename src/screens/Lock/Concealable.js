@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-/** Hides `children` from sight, touch and screen readers, and keeps their state. */
+/**
+ * Hides `children` from sight and from screen readers, and keeps their state. The caller's overlay
+ * takes the touches: `pointerEvents` would blur a field during iOS's Password AutoFill prompt.
+ */
 export function Concealable({ isConcealed, children }) {
   return (
     <View
@@ -15,5 +18,5 @@ export function Concealable({ isConcealed, children }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  concealed: { opacity: 0, pointerEvents: 'none' },
+  concealed: { opacity: 0 },
 });
