@@ -10,8 +10,8 @@ export async function submitLogin(apiClient, credentials) {
 }
 
 /**
- * @param {Schemas['MfaRequest']} secondFactor
- * @returns {Promise<Schemas['MfaResponse']>}
+ * @param {Schemas['SecondFactorRequest']} secondFactor
+ * @returns {Promise<Schemas['SignInResponse']>}
  */
 export async function submitSecondFactor(apiClient, secondFactor) {
   const { data } = await apiClient.post('/auth/mfa', secondFactor);

@@ -24,7 +24,7 @@ export function ConsentsTab({ clientFile: { consents }, now }) {
       </ListCard>
       {effects.length > 0 && <Banner icon={Info} tone="primary" message={effects.join(' ')} />}
       <Text variant="secondary" isCentered>
-        Consent is given, renewed and revoked in the Stillnote web app.
+        Consents are changed in the Stillnote web app.
       </Text>
     </>
   );

@@ -33,7 +33,7 @@ export function DocumentsTab({ clientFile: { documents } }) {
         ))}
       </ListCard>
       <Text variant="secondary" isCentered>
-        Documents open with a connection and aren’t kept on this phone.
+        Documents are never kept on this phone.
       </Text>
     </>
   );

@@ -19,6 +19,11 @@ const STATUS_BADGES = {
   closed: { label: 'Closed', tone: 'neutral' },
 };
 
+/** Replaces the spaces inside phone numbers with no-break spaces. */
+function joinDigitGroups(text) {
+  return text.replace(/([\d)]) (?=\d)/g, '$1\u00a0');
+}
+
 function DetailRow({ icon, label, value }) {
   return (
     <View accessible style={styles.detailRow}>
@@ -26,7 +31,7 @@ function DetailRow({ icon, label, value }) {
       <View style={styles.text}>
         <Text variant="secondary">{label}</Text>
         {value ? (
-          <Text variant="bodyStrong">{value}</Text>
+          <Text variant="bodyStrong">{joinDigitGroups(value)}</Text>
         ) : (
           <Text color="textSecondary">Not recorded</Text>
         )}

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
@@ -9,6 +8,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { selectUser } from '../../store/auth/authSlice';
 import { SPACING } from '../../theme/tokens';
 import { formatShortDate } from '../../utils/dates';
+
+// As many dated columns as fit on a screen 320 wide.
+const MAX_COLUMN_COUNT = 6;
 
 const BARS = {
   none: { label: 'None', height: 8, color: 'primary', opacity: 0.3 },
@@ -23,52 +25,41 @@ function RatingColumn({ summary: { riskScreen, sessionStartsAt } }) {
   const date = formatShortDate(sessionStartsAt);
   return (
     <View accessible role="img" aria-label={`${date}: ${riskScreen.rating}`} style={styles.column}>
-      <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.rating}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.rating}>
         {label}
       </Text>
       <View style={[styles.bar, { height, opacity, backgroundColor: colors[color] }]} />
-      <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.date}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered style={styles.date}>
         {date}
       </Text>
     </View>
   );
 }
 
-/** Plots the ratings of `summaries` (newest first) from oldest to newest. */
+/** Plots the latest ratings of `summaries` (newest first) from oldest to newest. */
 export function RatingsPlot({ summaries }) {
   const user = useSelector(selectUser);
-  const scrollRef = useRef(null);
-  const areOwnRatings = summaries.every(summary => summary.approvedBy.id === user.id);
+  const plottedSummaries = summaries.slice(0, MAX_COLUMN_COUNT).reverse();
+  const areOwnRatings = plottedSummaries.every(summary => summary.approvedBy.id === user.id);
   return (
     <Card style={styles.card}>
       <SectionHeading
         title={areOwnRatings ? 'Your risk ratings' : 'Risk ratings'}
-        trailing={<Text variant="secondary">Last {summaries.length} sessions</Text>}
+        trailing={<Text variant="secondary">Last {plottedSummaries.length} sessions</Text>}
       />
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
-        contentContainerStyle={styles.columns}
-      >
-        {[...summaries].reverse().map(summary => (
+      <View style={styles.columns}>
+        {plottedSummaries.map(summary => (
           <RatingColumn key={summary.id} summary={summary} />
         ))}
-      </ScrollView>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.md },
-  columns: { flexGrow: 1, alignItems: 'flex-end' },
-  column: {
-    flexGrow: 1,
-    minWidth: 48,
-    alignItems: 'center',
-    gap: 3,
-    paddingHorizontal: SPACING.xs,
-  },
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { flex: 1, alignItems: 'center', gap: 3 },
   bar: { width: 34, borderRadius: 7 },
   rating: { fontSize: 11, fontWeight: '700' },
   date: { fontSize: 11 },

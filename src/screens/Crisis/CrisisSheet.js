@@ -20,7 +20,7 @@ const EMERGENCY_NUMBER = '000';
 const ANIMATION_DURATION_MS = 180;
 
 // The library needs a height before layout. The list scrolls if this estimate is short.
-const HEIGHT_WITHOUT_LINES = 196;
+const HEIGHT_WITHOUT_LINES = 184;
 const LINE_HEIGHT = 65;
 const MIN_TOP_GAP = 48;
 
@@ -65,7 +65,7 @@ export function CrisisSheet({ onClose }) {
       customModalProps={{ statusBarTranslucent: true, navigationBarTranslucent: true }}
       customStyles={{
         wrapper: styles.scrim,
-        container: styles.sheet,
+        container: [styles.sheet, { maxHeight: height }],
         draggableIcon: styles.handle,
       }}
     >

@@ -23,10 +23,10 @@ export function AppointmentRow({ appointment: { client, startsAt, type, status }
       leading={
         <View style={styles.leading}>
           <View style={styles.time}>
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.clockTime}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.1} style={styles.clockTime}>
               {clockTime}
             </Text>
-            <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            <Text variant="caption" maxFontSizeMultiplier={1.1}>
               {period}
             </Text>
           </View>
@@ -45,6 +45,6 @@ export function AppointmentRow({ appointment: { client, startsAt, type, status }
 
 const styles = StyleSheet.create({
   leading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  time: { minWidth: 40, alignItems: 'flex-end' },
+  time: { minWidth: 44, alignItems: 'flex-end' },
   clockTime: { fontSize: 14, lineHeight: 18 },
 });

@@ -17,11 +17,12 @@ export function ExpiryBanner({ appointments }) {
   if (!hasAppointmentAfter(appointments, expiresAt)) {
     return null;
   }
+  const warning = `Your sign-in ends at ${formatTime(expiresAt)}, before your last session does.`;
   return (
     <Banner
       icon={Clock}
-      message={`Your sign-in ends at ${formatTime(expiresAt)}, before your last session finishes. Signing in again needs a connection.`}
-      actionLabel="Sign in again now"
+      message={isOnline ? warning : `${warning} Renewing it needs a connection.`}
+      actionLabel="Renew"
       onAction={isOnline ? signOut : undefined}
     />
   );

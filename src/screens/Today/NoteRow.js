@@ -8,7 +8,7 @@ import { getNoteRoute } from './schedule';
 
 const NEXT_STEP_BADGES = {
   resolve: { label: 'Couldn’t send', tone: 'danger' },
-  risk: { label: 'Needs risk screen', tone: 'warning' },
+  risk: { label: 'Needs rating', tone: 'warning' },
   summary: { label: 'Needs summary', tone: 'warning' },
   review: { label: 'Draft ready', tone: 'primary' },
 };

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { startNote, stopNote } from '../../store/notes';
 import {
   DAY_MS,
   HOUR_MS,
@@ -14,7 +15,6 @@ import {
 import { createFakeApi } from '../../testing/fakeApi';
 import { actAndSettle, renderApp, settleApp } from '../../testing/renderApp';
 import { pressButton } from '../../testing/userActions';
-import { startNote, stopNote } from '../../store/notes';
 
 const NOW = Date.parse('2027-01-12T09:41:00+11:00');
 
@@ -113,7 +113,7 @@ describe('notes', () => {
     await renderWithNote();
 
     expect(
-      screen.getByRole('button', { name: 'Liam Walsh, Yesterday, 9:41 am, Needs risk screen' }),
+      screen.getByRole('button', { name: 'Liam Walsh, Yesterday, 9:41 am, Needs rating' }),
     ).toBeOnTheScreen();
   });
 
@@ -174,6 +174,16 @@ describe('cache', () => {
 
     expect(screen.queryByText('Maya Okafor')).toBeNull();
     expect(screen.getByText(/^Today’s schedule isn’t saved/)).toBeOnTheScreen();
+  });
+
+  test('a failed refresh keeps the cached day and offers Retry', async () => {
+    const { api, restartApp } = await renderToday();
+    api.setOffline(true);
+
+    await restartApp();
+
+    expect(screen.getByText('Couldn’t refresh. Last updated 9:41 am.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   test('a failed first load offers Retry', async () => {

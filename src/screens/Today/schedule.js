@@ -26,17 +26,13 @@ export function countUnstartedAppointments(appointments) {
   return appointments.filter(isUnstarted).length;
 }
 
-/** 'now', 'in 19 min' or 'in 2 h 5 min' */
+/** 'now', 'in 19 min' or 'in 2 hours' */
 export function describeTimeUntil(startsAt, now) {
   const minuteCount = differenceInMinutes(startsAt, now, { roundingMethod: 'ceil' });
   if (minuteCount <= 0) {
     return 'now';
   }
-  const hours = Math.floor(minuteCount / 60);
-  const minutes = minuteCount % 60;
-  return ['in', hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`]
-    .filter(Boolean)
-    .join(' ');
+  return minuteCount < 120 ? `in ${minuteCount} min` : `in ${Math.floor(minuteCount / 60)} hours`;
 }
 
 export function hasAppointmentAfter(appointments, time) {
