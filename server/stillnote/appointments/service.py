@@ -6,6 +6,7 @@ from sqlalchemy import text
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stillnote.accounts.members import get_member
 from stillnote.appointments.clashes import lock_calendar, require_no_clashes
 from stillnote.appointments.models import (
     APPOINTMENT_TYPE,
@@ -26,9 +27,9 @@ from stillnote.appointments.series import list_series_starts, move_series_starts
 from stillnote.audit.models import AuditAction
 from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.auth.caller import Caller
-from stillnote.auth.models import User
 from stillnote.clients.models import Client, ClientStatus
 from stillnote.clients.profile import decrypt_client_reference
+from stillnote.clients.service import get_client
 from stillnote.errors import ApiError, NotFoundError
 
 DEFER_CONSTRAINT = text(f"SET CONSTRAINTS {DOUBLE_BOOKING_CONSTRAINT} DEFERRED")
@@ -38,7 +39,7 @@ CHECK_CONSTRAINT = text(f"SET CONSTRAINTS {DOUBLE_BOOKING_CONSTRAINT} IMMEDIATE"
 async def list_appointments(
     database: AsyncSession, caller: Caller, calendar_range: CalendarRange
 ) -> list[CalendarAppointment]:
-    await load_counsellor(database, caller, calendar_range.counsellor_id)
+    await get_member(database, caller, calendar_range.counsellor_id)
     rows = await database.exec(
         select(Appointment, col(Client.full_name), col(Client.pronouns))
         .join_from(Appointment, Client)
@@ -196,24 +197,15 @@ async def commit_appointments(
     return ChangedAppointments(ids=[appointment.id for appointment in appointments])
 
 
-async def load_counsellor(database: AsyncSession, caller: Caller, counsellor_id: UUID) -> User:
-    counsellor = await database.get(User, counsellor_id)
-    if counsellor is None or counsellor.practice_id != caller.practice_id:
-        raise NotFoundError("counsellor")
-    return counsellor
-
-
 async def require_active_counsellor(
     database: AsyncSession, caller: Caller, counsellor_id: UUID
 ) -> None:
-    counsellor = await load_counsellor(database, caller, counsellor_id)
+    counsellor = await get_member(database, caller, counsellor_id)
     if not counsellor.is_active:
         raise ApiError(409, "counsellor_inactive", "The counsellor is deactivated.")
 
 
 async def require_active_client(database: AsyncSession, caller: Caller, client_id: UUID) -> None:
-    client = await database.get(Client, client_id)
-    if client is None or client.practice_id != caller.practice_id:
-        raise NotFoundError("client")
+    client = await get_client(database, caller, client_id)
     if client.status is ClientStatus.CLOSED:
         raise ApiError(409, "client_closed", "The client's file is closed.")

@@ -5,6 +5,7 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from stillnote.accounts.members import get_member
 from stillnote.audit.models import AuditAction, AuditEvent
 from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.audit_log.csv_format import CSV_HEADER, format_csv_events
@@ -12,6 +13,7 @@ from stillnote.audit_log.schemas import AuditLogEvent, AuditLogFilter, AuditLogP
 from stillnote.auth.caller import Caller
 from stillnote.auth.models import User
 from stillnote.clients.models import CLIENT_FULL_NAME, Client
+from stillnote.clients.service import get_client
 from stillnote.database import SessionFactory
 
 PAGE_SIZE = 50
@@ -21,6 +23,7 @@ EXPORT_BATCH_SIZE = 1000
 async def view_audit_log(
     database: AsyncSession, caller: Caller, query: AuditLogQuery
 ) -> AuditLogPage:
+    await require_known_ids(database, caller, query)
     page = await load_page(database, caller, query, query.cursor, PAGE_SIZE)
     await commit_with_audit(database, caller, create_entry(AuditAction.VIEW, caller))
     return page
@@ -33,8 +36,18 @@ async def export_audit_log(
     event_filter: AuditLogFilter,
 ) -> AsyncIterator[str]:
     """Commit the export's own audit event, and return the CSV in chunks."""
+    await require_known_ids(database, caller, event_filter)
     await commit_with_audit(database, caller, create_entry(AuditAction.EXPORT, caller))
     return generate_csv_chunks(session_factory, caller, event_filter)
+
+
+async def require_known_ids(
+    database: AsyncSession, caller: Caller, event_filter: AuditLogFilter
+) -> None:
+    if event_filter.user_id:
+        await get_member(database, caller, event_filter.user_id)
+    if event_filter.client_id:
+        await get_client(database, caller, event_filter.client_id)
 
 
 def create_entry(action: AuditAction, caller: Caller) -> AuditEntry:
