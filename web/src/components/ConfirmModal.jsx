@@ -1,5 +1,6 @@
 import { Button, Modal, Stack } from '@mantine/core';
 import { getErrorMessage } from '../errors';
+import { useFocusRestore } from '../hooks/useFocusRestore';
 import { FormActions } from './FormActions';
 import { Notice } from './Notice';
 
@@ -14,6 +15,8 @@ export function ConfirmModal({
   onClose,
   children,
 }) {
+  useFocusRestore();
+
   return (
     <Modal opened onClose={onClose} title={title}>
       <Stack gap="sm">

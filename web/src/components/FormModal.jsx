@@ -1,5 +1,6 @@
 import { Button, Modal, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useFocusRestore } from '../hooks/useFocusRestore';
 import { useIsPhoneWidth } from '../hooks/useIsPhoneWidth';
 import { useUnloadPrompt } from '../hooks/useUnsavedChangesPrompt';
 import { FormActions } from './FormActions';
@@ -9,6 +10,7 @@ export function FormModal({ opened, onClose, title, isDirty, size, children }) {
   const isPhoneWidth = useIsPhoneWidth();
   const [isConfirming, confirmation] = useDisclosure();
   useUnloadPrompt(opened && isDirty);
+  useFocusRestore(opened);
 
   function discardChanges() {
     confirmation.close();

@@ -13,7 +13,7 @@ export function NewPasswordFields({ form }) {
     <>
       <PasswordInput
         label="New password"
-        description="At least 12 characters. A few unrelated words work well."
+        description="At least 12 characters. Try a few unrelated words."
         autoComplete="new-password"
         {...form.getInputProps('newPassword')}
       />

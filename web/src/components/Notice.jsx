@@ -24,7 +24,7 @@ export function Notice({ color = 'primary', icon: Icon = ICONS[color], children 
       <Flex h={20} align="center">
         <Icon size={18} />
       </Flex>
-      <Text component="div" size="sm" fw={600} lh="20px" miw={0}>
+      <Text component="div" size="sm" fw={600} lh="20px" miw={0} style={{ whiteSpace: 'pre-line' }}>
         {children}
       </Text>
     </Group>

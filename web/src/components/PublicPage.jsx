@@ -17,7 +17,7 @@ export function PublicPage({
 
   return (
     <div className={classes.page}>
-      <Group component="header" justify="flex-end">
+      <Group component="header" justify="flex-end" gap={0}>
         <CrisisButton lines={crisisLines} withinPortal={false} />
       </Group>
       <Stack component="main" className={classes.content} maw={width} gap="lg">

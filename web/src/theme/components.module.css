@@ -80,6 +80,7 @@
 }
 
 .notificationText {
+  white-space: pre-line;
   color: var(--color-text);
   font-size: var(--mantine-font-size-md);
 }

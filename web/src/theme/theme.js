@@ -117,7 +117,7 @@ export const theme = createTheme({
       classNames: { radio: classes.choice },
     },
     Drawer: {
-      defaultProps: { closeButtonProps: { 'aria-label': 'Close', size: 44 } },
+      defaultProps: { closeButtonProps: { 'aria-label': 'Close', size: 44, iconSize: 20 } },
     },
     Input: { classNames: { input: classes.input } },
     InputWrapper: {
@@ -136,7 +136,7 @@ export const theme = createTheme({
         centered: true,
         radius: 'xl',
         padding: 'lg',
-        closeButtonProps: { 'aria-label': 'Close', size: 44 },
+        closeButtonProps: { 'aria-label': 'Close', size: 44, iconSize: 20 },
       },
       classNames: { title: classes.modalTitle, header: classes.modalHeader },
     },

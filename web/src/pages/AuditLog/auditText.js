@@ -9,7 +9,9 @@ export const ACTIONS = {
 
 const DESCRIPTIONS = {
   'approve addendum': 'Added an addendum',
+  'approve intakeForm': 'Accepted an intake form',
   'approve note': 'Approved a summary',
+  'discard intakeForm': 'Cancelled or dismissed an intake form',
   'discard note': 'Discarded a session note',
   'discard passkey': 'Removed a passkey',
   'discard session': 'Signed out a device',
@@ -20,7 +22,7 @@ const DESCRIPTIONS = {
   'edit dataKey': 'Rotated the encryption key',
   'edit document': 'Filed a document',
   'edit enrolment': 'Accepted an invitation',
-  'edit intakeForm': 'Updated an intake form',
+  'edit intakeForm': 'Created an intake link',
   'edit note': 'Saved a session note',
   'edit passkey': 'Added a passkey',
   'edit password': 'Changed their password',

@@ -1,6 +1,7 @@
 import { Badge, Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { Link } from 'react-router';
 import { FormActions } from '../../components/FormActions';
+import { useFocusRestore } from '../../hooks/useFocusRestore';
 import { formatAppointmentTime, STATUS_BADGES } from './appointmentText';
 
 const EXPLANATIONS = {
@@ -12,6 +13,7 @@ const EXPLANATIONS = {
 /** An appointment that is no longer scheduled, and so is read-only. */
 export function AppointmentDetailsModal({ appointment, onClose }) {
   const badge = STATUS_BADGES[appointment.status];
+  useFocusRestore();
 
   return (
     <Modal opened onClose={onClose} title={appointment.client.fullName}>

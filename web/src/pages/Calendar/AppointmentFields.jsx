@@ -9,6 +9,7 @@ import {
   TextInput,
 } from '@mantine/core';
 import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { Link } from 'react-router';
 import { formatDay } from '../../../../src/utils/dates';
 import { ClientSelect } from '../../components/ClientSelect';
@@ -70,7 +71,12 @@ export function DetailFields({ form }) {
   return (
     <>
       <SimpleGrid cols={{ base: 1, xs: 3 }} spacing="sm">
-        <TextInput type="date" label="Date" {...form.getInputProps('date')} />
+        <TextInput
+          type="date"
+          label="Date"
+          description={form.isValid('date') && formatDay(parseISO(form.values.date), Date.now())}
+          {...form.getInputProps('date')}
+        />
         <TextInput type="time" label="Start time" {...form.getInputProps('time')} />
         <NumberInput
           label="Length in minutes"

@@ -41,7 +41,7 @@ function buildRows({ consents, intakeForms, awaitingSummaryCount }) {
     color: 'warning',
     title: clientName,
     subtitle: `${CONSENT_LABELS[kind]} consent ${
-      isPast(expiresAt) ? 'expired' : `expires ${formatShortDate(expiresAt)}`
+      isPast(expiresAt) ? 'expired' : `ends ${formatShortDate(expiresAt)}`
     }`,
     to: `/clients/${clientId}/consents`,
   }));

@@ -5,7 +5,7 @@
   --fc-today-bg-color: transparent;
   --fc-highlight-color: var(--color-primary-container);
   --fc-now-indicator-color: var(--color-primary);
-  --fc-event-text-color: inherit;
+  --fc-event-text-color: currentColor;
   --fc-small-font-size: var(--mantine-font-size-sm);
   overflow: clip;
 }

@@ -27,13 +27,15 @@ export function describeAppointmentError(error) {
     return getErrorMessage(error, ERROR_MESSAGES);
   }
   const { clashes } = error.details;
-  const names = clashes
+  const lines = clashes
     .slice(0, MAX_NAMED_CLASH_COUNT)
-    .map(clash => `${clash.clientName} (${formatAppointmentTime(clash)}, ${clash.counsellorName})`);
-  if (clashes.length > names.length) {
-    names.push(`${clashes.length - names.length} more`);
+    .map(
+      clash => `${clash.clientName} with ${clash.counsellorName}, ${formatAppointmentTime(clash)}`,
+    );
+  if (clashes.length > lines.length) {
+    lines.push(`and ${clashes.length - lines.length} more`);
   }
-  return `That clashes with ${new Intl.ListFormat('en-AU').format(names)}. Nothing was changed.`;
+  return ['Nothing was saved, because that clashes with:', ...lines].join('\n');
 }
 
 /** 'Appointment' or '6 appointments', to start a sentence. */

@@ -30,7 +30,7 @@ export function AuthenticatorStep({ invitation, acceptance }) {
             <Text size="sm" c="dimmed">
               Can’t scan it?{' '}
               <Anchor href={invitation.authenticatorUri} inherit underline="always">
-                Open it on this device
+                Open it here
               </Anchor>
               , or type this key:
             </Text>

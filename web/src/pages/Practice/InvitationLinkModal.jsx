@@ -2,8 +2,11 @@ import { Button, Modal, Stack, Text } from '@mantine/core';
 import { formatDate } from '../../../../src/utils/dates';
 import { CopyLink } from '../../components/CopyLink';
 import { FormActions } from '../../components/FormActions';
+import { useFocusRestore } from '../../hooks/useFocusRestore';
 
 export function InvitationLinkModal({ displayName, link, onClose }) {
+  useFocusRestore();
+
   return (
     <Modal
       opened
