@@ -71,6 +71,7 @@ export function ColumnMapping({ preview, options, onChange }) {
         <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
           <NativeSelect
             label="Row with the column names"
+            styles={{ input: { textOverflow: 'ellipsis' } }}
             data={headerOptions}
             value={String(options.headerRowNumber ?? preview.headerRowNumber)}
             onChange={event => onChange({ headerRowNumber: Number(event.target.value) })}

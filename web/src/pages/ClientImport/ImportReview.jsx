@@ -1,4 +1,4 @@
-import { Button, Card, Group, Text } from '@mantine/core';
+import { Button, Card, Group, Stack, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { FileSpreadsheet, FileX } from 'lucide-react';
 import { useState } from 'react';
@@ -17,7 +17,6 @@ import { useClientMutation } from '../../hooks/useClientMutation';
 import { ColumnMapping } from './ColumnMapping';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { describeImportError, isFileError } from './importErrors';
-import classes from './ImportReview.module.css';
 import { RowPreview } from './RowPreview';
 
 /** Returns what the user has to do before importing, or null. */
@@ -101,14 +100,14 @@ function ImportBar({ preview, isUpdating, save }) {
       : 'Every row is ready.';
 
   return (
-    <Card className={classes.bar} p="sm" pl="md">
+    <Stack gap="sm">
       {save.isError && <Notice color="danger">{describeImportError(save.error)}</Notice>}
       <Group gap="sm">
-        <Text role="status" size="sm" c="dimmed" flex="1 1 14rem">
+        <Text role="status" c="dimmed" flex="1 1 14rem">
           {isUpdating ? 'Updating the preview…' : (blocker ?? summary)}
         </Text>
         <Button
-          className={classes.button}
+          w={{ base: '100%', sm: 'auto' }}
           disabled={isUpdating || Boolean(blocker) || readyCount === 0}
           loading={save.isPending}
           onClick={() => save.mutate()}
@@ -116,6 +115,6 @@ function ImportBar({ preview, isUpdating, save }) {
           {blocker ? 'Import clients' : `Import ${formatCount(readyCount, 'client')}`}
         </Button>
       </Group>
-    </Card>
+    </Stack>
   );
 }

@@ -17,7 +17,7 @@ const OUTCOMES = {
 const FILTERS = [
   { label: 'All', isMatch: () => true },
   { label: 'Ready', isMatch: row => row.outcome === 'ready' },
-  { label: 'Adjusted', isMatch: row => row.outcome === 'ready' && row.messages.length > 0 },
+  { label: 'To check', isMatch: row => row.outcome === 'ready' && row.messages.length > 0 },
   { label: 'Duplicates', isMatch: row => row.outcome === 'duplicate' },
   { label: 'Problems', isMatch: row => row.outcome === 'problem' },
 ];
@@ -47,8 +47,15 @@ export function RowPreview({ rows }) {
       <Chip.Group value={group.label} onChange={label => setSelection({ label, pageIndex: 0 })}>
         <Group gap="xs" role="radiogroup" aria-label="Rows to show">
           {groups.map(({ label, rows: groupRows }) => (
-            <Chip key={label} name="rowFilter" value={label} size="md" variant="outline">
-              {label} {groupRows.length.toLocaleString('en-AU')}
+            <Chip
+              key={label}
+              name="rowFilter"
+              value={label}
+              size="md"
+              variant="outline"
+              styles={{ label: { height: 44, fontWeight: 700 } }}
+            >
+              {label} ({groupRows.length.toLocaleString('en-AU')})
             </Chip>
           ))}
         </Group>

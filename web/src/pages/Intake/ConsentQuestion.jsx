@@ -36,7 +36,7 @@ export function ConsentQuestion({ statement, 'data-path': path, ...groupProps })
               key={option.value}
               {...option}
               data-path={index === 0 ? path : undefined}
-              classNames={{ root: classes.option, label: classes.label }}
+              classNames={{ root: classes.option, inner: classes.control, label: classes.label }}
             />
           ))}
         </SimpleGrid>

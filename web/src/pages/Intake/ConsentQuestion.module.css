@@ -21,6 +21,6 @@
   inset: 0;
 }
 
-.option input {
-  position: relative;
+.control {
+  z-index: 1;
 }
