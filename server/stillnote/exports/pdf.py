@@ -89,7 +89,7 @@ class RecordPdf(FPDF):
         page_label_width = 28
         subject_width = self.epw - page_label_width
         self.cell(subject_width, text=next(self._wrap_text(subject, subject_width - 4)))
-        self.cell(page_label_width, text=f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}")
+        self.cell(page_label_width, text=f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}", align="R")
 
     def write_heading(self, text: str) -> None:
         self._reserve_height(HEADING_CLEARANCE + 8)

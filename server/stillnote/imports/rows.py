@@ -27,7 +27,8 @@ STATUSES = {
 INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 # The two ways to keep a spreadsheet from reading text as a number: ="0491" and '0491.
 TEXT_GUARD = re.compile(r"""^="(.*)"$|^'(?=[\d+])""")
-TOTAL_LABEL = re.compile(r"(grand |sub-? ?)?totals?\b", re.IGNORECASE)
+# A report's total, a comment, an email address, a control character or a failed decoding.
+NOT_A_NAME = re.compile(r"^(grand |sub-? ?)?totals?\b|^#|[@\x00-\x1f\ufffd]", re.IGNORECASE)
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
 AUSTRALIAN_NUMBER_WITHOUT_ZERO = re.compile(r"([23478]\d{8})(\.0)?")
 
@@ -66,18 +67,16 @@ class RowParser:
     def parse_row(self, row: Row) -> ImportRow:
         cells = {field: get_cell(row, self.mapping, field) for field in ImportField}
         problems: list[str] = []
-        changes: list[str] = []
+        warnings: list[str] = []
 
-        full_name = cells[ImportField.FULL_NAME] or " ".join(
-            filter(None, (cells[part] for part in NAME_PARTS))
-        )
-        emergency_phone = _repair_phone(cells[ImportField.EMERGENCY_PHONE], problems, changes)
+        full_name = cells[ImportField.FULL_NAME] or _join_name_parts(cells, warnings)
+        emergency_phone = _repair_phone(cells[ImportField.EMERGENCY_PHONE], problems, warnings)
         values = {
             "fullName": full_name,
             "dateOfBirth": self._parse_date(cells[ImportField.DATE_OF_BIRTH], problems),
             "pronouns": cells[ImportField.PRONOUNS],
             "email": cells[ImportField.EMAIL],
-            "phone": _repair_phone(cells[ImportField.PHONE], problems, changes),
+            "phone": _repair_phone(cells[ImportField.PHONE], problems, warnings),
             "emergencyContact": ", ".join(
                 filter(None, (cells[ImportField.EMERGENCY_CONTACT], emergency_phone))
             ),
@@ -97,7 +96,7 @@ class RowParser:
         return ImportRow(
             number=row.number,
             outcome=RowOutcome.PROBLEM if problems else RowOutcome.READY,
-            messages=problems or changes,
+            messages=problems or warnings,
             status=status,
             **values,
         )
@@ -109,8 +108,8 @@ class RowParser:
             return "There is no name."
         is_only_cell = sum(map(bool, row.cells)) == 1
         is_footer = is_only_cell and re.search(r"[\d:#]|^end of ", full_name, re.IGNORECASE)
-        is_name = any(map(str.isalpha, full_name)) and not re.search("^#|[@\ufffd]", full_name)
-        if is_footer or not is_name or TOTAL_LABEL.match(full_name):
+        is_name = any(map(str.isalpha, full_name)) and not NOT_A_NAME.search(full_name)
+        if is_footer or not is_name:
             return f"{_quote(full_name)} doesn’t look like a name."
         return None
 
@@ -129,7 +128,15 @@ class RowParser:
             return None
 
 
-def _repair_phone(phone: str, problems: list[str], changes: list[str]) -> str:
+def _join_name_parts(cells: dict[ImportField, str], warnings: list[str]) -> str:
+    if not cells[ImportField.FIRST_NAME]:
+        warnings.append("There is no first name.")
+    if not cells[ImportField.LAST_NAME]:
+        warnings.append("There is no last name.")
+    return " ".join(filter(None, (cells[part] for part in NAME_PARTS)))
+
+
+def _repair_phone(phone: str, problems: list[str], warnings: list[str]) -> str:
     """Handle a phone number that a spreadsheet has treated as a number."""
     if SCIENTIFIC_NOTATION.fullmatch(phone):
         problems.append(
@@ -138,15 +145,16 @@ def _repair_phone(phone: str, problems: list[str], changes: list[str]) -> str:
         )
         return ""
     if match := AUSTRALIAN_NUMBER_WITHOUT_ZERO.fullmatch(phone):
-        changes.append(f"Added the missing 0 to the phone number {_quote(phone)}.")
+        warnings.append(f"Added the missing 0 to the phone number {_quote(phone)}.")
         return f"0{match[1]}"
     return phone
 
 
 def _parse_status(text: str, problems: list[str]) -> ClientStatus:
-    if text.lower() not in STATUSES:
+    word = text.lower().rstrip(".")
+    if word not in STATUSES:
         problems.append(f"The status {_quote(text)} isn’t “active” or “closed”.")
-    return STATUSES.get(text.lower(), ClientStatus.ACTIVE)
+    return STATUSES.get(word, ClientStatus.ACTIVE)
 
 
 def _quote(text: str) -> str:

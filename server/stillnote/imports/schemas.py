@@ -29,7 +29,7 @@ class RowOutcome(StrEnum):
 class ImportRow(ApiModel):
     number: int
     outcome: RowOutcome
-    messages: list[str] = Field(description="Why the row is left out, or what was changed in it.")
+    messages: list[str] = Field(description="Why the row is left out, or what to check in it.")
     full_name: str
     date_of_birth: date | None
     pronouns: str

@@ -21,6 +21,7 @@ from stillnote.client_admin.consents import (
 from stillnote.client_admin.service import create_client_edit_entry, lock_client
 from stillnote.clients.models import Client, Consent
 from stillnote.clients.profile import decrypt_client_reference, decrypt_profile, encrypt_profile
+from stillnote.clients.service import get_client
 from stillnote.clock import get_current_time
 from stillnote.documents.storage import DocumentStorage
 from stillnote.documents.upload import store_document
@@ -44,6 +45,7 @@ async def list_forms(
     query = select(IntakeForm, Client).join(Client)
     query = query.where(IntakeForm.practice_id == caller.practice_id)
     if client_id:
+        await get_client(database, caller, client_id)
         query = query.where(IntakeForm.client_id == client_id)
     status = col(IntakeForm.status)
     open_forms = await database.exec(

@@ -83,6 +83,12 @@ def test_placeholder_is_an_empty_value():
     assert (row.outcome, row.full_name, row.date_of_birth, row.email) == ("ready", "Na", None, "")
 
 
+def test_missing_name_part_is_reported():
+    [row] = preview_text("First name,Last name\n,Adler").rows
+
+    assert (row.outcome, row.messages) == ("ready", ["There is no first name."])
+
+
 def test_zero_dropped_from_a_phone_number_is_restored_and_reported():
     [row] = preview_text("Name,Mobile\nRuth Adler,491570006").rows
 
@@ -105,7 +111,8 @@ def test_zero_dropped_from_a_phone_number_is_restored_and_reported():
         ("Ruth Adler,,570,,", "“570” isn’t a whole phone number"),
         ("Ruth Adler,,,ruth@,", "“ruth@” isn’t an email address"),
         ("Ruth Adler,,,,waitlist", "The status “waitlist”"),
-        ("Ruth\0Adler,,,,", "can’t be stored"),
+        ("\x1b[32mRuth Adler,1984-03-09,,,", "doesn’t look like a name"),
+        ("x" * 201, "is too long"),
     ],
 )
 def test_problem_names_its_cause(line, expected_message):
