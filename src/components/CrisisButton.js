@@ -15,7 +15,7 @@ export function CrisisButton({ style }) {
     <Touchable
       aria-label="Crisis lines"
       onPress={() => openCrisisSheet()}
-      style={[styles.button, style]}
+      style={[styles.button, !openCrisisSheet && styles.hidden, style]}
     >
       <Phone size={19} color={colors.danger} />
       <Text color="danger" maxFontSizeMultiplier={1.2} style={styles.label}>
@@ -38,5 +38,6 @@ const createStyles = colors =>
       backgroundColor: colors.dangerContainer,
       boxShadow: SHADOWS.floating,
     },
+    hidden: { opacity: 0 },
     label: { fontSize: 11, lineHeight: 14, fontWeight: '800' },
   });

@@ -2,12 +2,14 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '../components/Dialog';
+import { CrisisContext, useOpenCrisisSheet } from './CrisisContext';
 
 const DialogContext = createContext(null);
 
 /** Draws dialogs in the view tree, because a `Modal` would show above the lock screen. */
 export function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
+  const openCrisisSheet = useOpenCrisisSheet();
 
   const showDialog = useCallback(content => {
     Keyboard.dismiss();
@@ -22,7 +24,7 @@ export function DialogProvider({ children }) {
   return (
     <DialogContext value={showDialog}>
       <View style={styles.content} aria-hidden={dialog !== null} collapsable={false}>
-        {children}
+        <CrisisContext value={dialog ? null : openCrisisSheet}>{children}</CrisisContext>
       </View>
       {dialog && <Dialog {...dialog.content} onClose={closeDialog} />}
     </DialogContext>
