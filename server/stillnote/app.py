@@ -25,6 +25,8 @@ def create_api() -> FastAPI:
         title="Stillnote",
         version=version("stillnote"),
         openapi_url=None,
+        # OpenTelemetry logs would carry exception messages, which can quote clinical text.
+        telemetry={"logs": False},
         lifespan=close_connections,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,

@@ -3,6 +3,7 @@
 from http import HTTPStatus
 from typing import Any
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
@@ -13,6 +14,8 @@ from starlette.exceptions import HTTPException
 
 MAX_REPORTED_FIELD_COUNT = 20
 CODES_BY_HTTP_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+
+logger = structlog.get_logger()
 
 
 class ApiError(Exception):
@@ -80,7 +83,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", cause=type(error.__cause__ or error).__name__)
         message = "The database is unavailable. Retry the request."
         return ApiError(503, "database_unavailable", message).to_response()
 

@@ -8,7 +8,7 @@ MAX_UPLOAD_BODY_BYTES = 26 * 1024 * 1024
 
 
 class BodyLimitMiddleware:
-    """Counts the bytes received, because a chunked request declares no Content-Length."""
+    """Replaces FastAPI's max_body_size, whose 413 can be plain text with no error code."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

@@ -19,13 +19,14 @@ from stillnote.passkeys.router import router as passkeys_router
 from stillnote.practices.router import router as practices_router
 from stillnote.today.router import router as today_router
 
+# A request is matched against the routers in order, so the most frequent come first.
 ROUTERS = (
+    today_router,
+    clients_router,
     health_router,
     practices_router,
     document_content_router,
     auth_router,
-    today_router,
-    clients_router,
     notes_router,
     audit_router,
     client_admin_router,

@@ -54,6 +54,8 @@ ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2
 LongText = Annotated[str, StringConstraints(max_length=20_000), SafeText]
 Email = Annotated[EmailStr, SafeText, AfterValidator(str.lower)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_timestamp)]
+# For a response field that is read from JSON, which PostgreSQL writes in its own time zone.
+UtcDatetime = Annotated[datetime, AfterValidator(lambda value: value.astimezone(UTC))]
 NonNegativeInteger = Annotated[int, Field(ge=0, le=MAX_POSTGRES_INTEGER)]
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from stillnote.clients import service
+from stillnote.clients.client_file import read_client_file
 from stillnote.clients.schemas import ClientFile, ClientListItem
 from stillnote.dependencies import AnyCaller, Database
 
@@ -16,4 +17,4 @@ async def list_clients(database: Database, caller: AnyCaller) -> list[ClientList
 
 @router.get("/{client_id}")
 async def get_client_file(client_id: UUID, database: Database, caller: AnyCaller) -> ClientFile:
-    return await service.read_client_file(database, caller, client_id)
+    return await read_client_file(database, caller, client_id)

@@ -6,7 +6,7 @@ from pydantic import computed_field
 from stillnote.clients.models import ClientStatus, ConsentKind
 from stillnote.clients.profile import ClientProfile, ClientReference
 from stillnote.notes.summary_schemas import Summary
-from stillnote.schemas import ApiModel
+from stillnote.schemas import ApiModel, UtcDatetime
 
 
 class ClientListItem(ClientReference):
@@ -17,9 +17,9 @@ class ClientListItem(ClientReference):
 class ConsentResponse(ApiModel):
     id: UUID
     kind: ConsentKind
-    granted_at: datetime
-    expires_at: datetime | None
-    revoked_at: datetime | None
+    granted_at: UtcDatetime
+    expires_at: UtcDatetime | None
+    revoked_at: UtcDatetime | None
 
     @computed_field
     def revoked(self) -> bool:
@@ -31,7 +31,7 @@ class DocumentResponse(ApiModel):
     title: str
     mime_type: str
     size_bytes: int
-    uploaded_at: datetime
+    uploaded_at: UtcDatetime
 
 
 class ClientFile(ClientProfile):

@@ -9,15 +9,11 @@ from stillnote.appointments.models import Appointment, AppointmentStatus
 from stillnote.audit.models import AuditAction
 from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.auth.caller import Caller
-from stillnote.clients.models import CLIENT_FULL_NAME, CLIENT_PRONOUNS, Client, Consent
-from stillnote.clients.profile import ClientReference, decrypt_client_reference, decrypt_profile
-from stillnote.clients.schemas import ClientFile, ClientListItem, ConsentResponse, DocumentResponse
+from stillnote.clients.models import CLIENT_FULL_NAME, CLIENT_PRONOUNS, Client
+from stillnote.clients.profile import ClientReference, decrypt_client_reference
+from stillnote.clients.schemas import ClientListItem
 from stillnote.clock import get_current_time
-from stillnote.documents.models import DOCUMENT_TITLE, Document
 from stillnote.errors import NotFoundError
-from stillnote.notes.summaries import list_summaries
-
-RECENT_SUMMARY_COUNT = 10
 
 
 async def get_client(database: AsyncSession, caller: Caller, client_id: UUID) -> Client:
@@ -75,36 +71,3 @@ async def list_clients(database: AsyncSession, caller: Caller) -> list[ClientLis
     entry = AuditEntry(AuditAction.VIEW, "clientList", caller.practice_id)
     await commit_with_audit(database, caller, entry)
     return sorted(clients, key=get_name_sort_key)
-
-
-async def read_client_file(database: AsyncSession, caller: Caller, client_id: UUID) -> ClientFile:
-    client = await get_client(database, caller, client_id)
-    profile = decrypt_profile(caller.cipher, client)
-    reference = ClientReference(id=client_id, **dict(profile))
-    connection = await database.connection()
-    consents = await connection.execute(
-        select(Consent).filter_by(client_id=client_id).order_by(col(Consent.granted_at).desc())
-    )
-    documents = await connection.execute(
-        select(Document).filter_by(client_id=client_id).order_by(col(Document.uploaded_at).desc())
-    )
-    client_file = ClientFile(
-        **dict(profile),
-        id=client_id,
-        status=client.status,
-        consents=[ConsentResponse.model_validate(row) for row in consents],
-        documents=[
-            DocumentResponse(
-                **row._asdict()
-                | {"title": caller.cipher.decrypt(DOCUMENT_TITLE, row.id, row.title)}
-            )
-            for row in documents
-        ],
-        summaries=await list_summaries(
-            database, caller.cipher, reference, limit=RECENT_SUMMARY_COUNT
-        ),
-    )
-    await commit_with_audit(
-        database, caller, AuditEntry(AuditAction.VIEW, "client", client_id, client_id)
-    )
-    return client_file

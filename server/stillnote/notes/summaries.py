@@ -1,15 +1,17 @@
 """Reads approved notes. Callers check the client's practice and audit the read."""
 
-from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stillnote.auth.models import User
 from stillnote.clients.profile import ClientReference
 from stillnote.encryption.cipher import PracticeCipher
+from stillnote.nested_rows import load_ciphertext, select_nested_rows
 from stillnote.notes.models import (
     ADDENDUM_TEXT,
     IS_NOTE_APPROVED,
@@ -18,6 +20,43 @@ from stillnote.notes.models import (
     SessionNote,
 )
 from stillnote.notes.summary_schemas import AddendumResponse, Summary, UserReference
+
+AddendumAuthor = aliased(User)
+
+ADDENDA = select_nested_rows(
+    select(Addendum, col(AddendumAuthor.display_name))
+    .join(AddendumAuthor)
+    .where(col(Addendum.session_note_id) == SessionNote.id)
+    .order_by(col(Addendum.version))
+    .correlate(SessionNote)
+)
+SUMMARIES_QUERY: Select[*tuple[Any, ...]] = (
+    select(
+        col(SessionNote.id),
+        col(SessionNote.session_starts_at),
+        col(SessionNote.approved_text),
+        col(SessionNote.approved_at),
+        col(SessionNote.approved_by),
+        col(User.display_name),
+        ADDENDA.label("addenda"),
+    )
+    .join(User, col(User.id) == SessionNote.approved_by)
+    .where(col(SessionNote.client_id) == bindparam("client_id"), IS_NOTE_APPROVED)
+    .order_by(col(SessionNote.session_starts_at).desc(), col(SessionNote.id))
+    .limit(bindparam("limit"))
+    .offset(bindparam("offset"))
+)
+
+
+def decrypt_addendum(cipher: PracticeCipher, row: dict[str, Any]) -> AddendumResponse:
+    addendum_id = UUID(row["id"])
+    return AddendumResponse(
+        id=addendum_id,
+        version=row["version"],
+        text=cipher.decrypt(ADDENDUM_TEXT, addendum_id, load_ciphertext(row["text"])),
+        created_at=row["created_at"],
+        author=UserReference(id=row["author_id"], display_name=row["display_name"]),
+    )
 
 
 async def list_summaries(
@@ -29,43 +68,21 @@ async def list_summaries(
     offset: int = 0,
 ) -> list[Summary]:
     """Return the client's approved summaries that meet `conditions`, newest session first."""
+    # where() copies the query, and a copy has to compute its cache key again.
+    query = SUMMARIES_QUERY.where(*conditions) if conditions else SUMMARIES_QUERY
     connection = await database.connection()
-    notes = (
-        await connection.execute(
-            select(SessionNote, col(User.display_name))
-            .join(User, col(User.id) == SessionNote.approved_by)
-            .where(col(SessionNote.client_id) == client.id, IS_NOTE_APPROVED, *conditions)
-            .order_by(col(SessionNote.session_starts_at).desc())
-            .limit(limit)
-            .offset(offset)
-        )
-    ).all()
     rows = await connection.execute(
-        select(Addendum, col(User.display_name))
-        .join(User)
-        .where(col(Addendum.session_note_id).in_([note.id for note in notes]))
-        .order_by(col(Addendum.version))
+        query, {"client_id": client.id, "limit": limit, "offset": offset}
     )
-    addenda: dict[UUID, list[AddendumResponse]] = defaultdict(list)
-    for row in rows:
-        addenda[row.session_note_id].append(
-            AddendumResponse(
-                id=row.id,
-                version=row.version,
-                text=cipher.decrypt(ADDENDUM_TEXT, row.id, row.text),
-                created_at=row.created_at,
-                author=UserReference(id=row.author_id, display_name=row.display_name),
-            )
-        )
     return [
         Summary(
-            id=note.id,
+            id=row.id,
             client=client,
-            session_starts_at=note.session_starts_at,
-            approved_at=note.approved_at,
-            approved_by=UserReference(id=note.approved_by, display_name=note.display_name),
-            addenda=addenda[note.id],
-            **dict(cipher.decrypt(NOTE_APPROVED_TEXT, note.id, note.approved_text)),
+            session_starts_at=row.session_starts_at,
+            approved_at=row.approved_at,
+            approved_by=UserReference(id=row.approved_by, display_name=row.display_name),
+            addenda=[decrypt_addendum(cipher, addendum) for addendum in row.addenda],
+            **vars(cipher.decrypt(NOTE_APPROVED_TEXT, row.id, row.approved_text)),
         )
-        for note in notes
+        for row in rows.all()
     ]

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from stillnote.clients.profile import ClientReference
 from stillnote.notes.content import RiskAssessment, Sections
-from stillnote.schemas import ApiModel
+from stillnote.schemas import ApiModel, UtcDatetime
 
 
 class UserReference(ApiModel):
@@ -15,7 +15,7 @@ class AddendumResponse(ApiModel):
     id: UUID
     version: int
     text: str
-    created_at: datetime
+    created_at: UtcDatetime
     author: UserReference
 
 

@@ -2,6 +2,7 @@ import asyncio
 
 from stillnote.notes.models import NoteState
 from tests.factories import AUTHENTICATOR_SECRET, PASSWORD
+from tests.intake.forms import create_received_form
 from tests.notes.note_api import NoteApi, build_line
 
 SENSITIVE_TEXTS = [
@@ -20,6 +21,8 @@ SENSITIVE_TEXTS = [
     "sleep diary",
     "Psychoeducation",
     "Her sister",
+    "Ruth Adler",
+    "partner died",
     PASSWORD,
     AUTHENTICATOR_SECRET.decode(),
 ]
@@ -37,6 +40,7 @@ async def test_dump_holds_no_plaintext(settings, factory, phone, phone_session):
     api = NoteApi(phone, phone_session)
     client = await factory.create_client()
     await factory.create_document(client)
+    await create_received_form(factory, client)
     note = await factory.create_note(NoteState.RECORDING, client=client)
     for write in (
         api.append_lines,
