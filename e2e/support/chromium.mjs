@@ -19,7 +19,27 @@ function findChromiumPath() {
   return chromiumPath;
 }
 
+// This flag replaces Playwright's own list, so it repeats the entries that stop background requests
+// and stale frames. The omnibox features start two more renderer processes for every test.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromiumPath(),
-  args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  ],
 };
