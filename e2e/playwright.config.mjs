@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from './support/chromium.mjs';
+import { getMorningTimeZone } from './support/timeZones.mjs';
 
 export default defineConfig({
   testMatch: ['**/e2e/phone/*.spec.mjs', '**/e2e/web/*.spec.mjs'],
@@ -14,7 +15,7 @@ export default defineConfig({
   use: {
     launchOptions: LAUNCH_OPTIONS,
     locale: 'en-AU',
-    timezoneId: 'Australia/Sydney',
+    timezoneId: getMorningTimeZone(),
     viewport: { width: 1440, height: 900 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
