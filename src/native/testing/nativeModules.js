@@ -103,6 +103,7 @@ function createBlobUtilModule() {
       const { error, status } = response;
       setImmediate(callback, error, 'path', options.path, { status });
     }),
+    fetchBlobForm: jest.fn(),
     exists: (path, callback) => callback(findPaths(path).length > 0, false),
     unlink(path, callback) {
       findPaths(path).forEach(match => paths.delete(match));
