@@ -10,7 +10,7 @@ from dev.server.settings import DevSettings
 from stillnote.database import parse_database_url
 from stillnote.operations.errors import OperationError
 
-RESET_COMMAND = "server/.venv/bin/python -m dev.server --reset"
+RESET_COMMAND = "npm run dev -- --reset"
 
 
 def prepare_database(settings: DevSettings, *, should_reset: bool) -> None:

@@ -74,8 +74,8 @@ class SeedWriter:
                 client_id=self.client_ids[client.full_name],
                 kind=consent.kind,
                 granted_at=self.now - HISTORY_DURATION,
-                expires_at=consent.expires_in and self.now + consent.expires_in,
-                revoked_at=consent.revoked_in and self.now + consent.revoked_in,
+                expires_at=self.now + consent.expires_in if consent.expires_in else None,
+                revoked_at=self.now + consent.revoked_in if consent.revoked_in else None,
             )
             for client in CLIENTS.values()
             for consent in CONSENT_SETS[client.consents]
@@ -86,12 +86,14 @@ class SeedWriter:
         first_name = client.full_name.split()[0].lower().encode("ascii", "ignore").decode()
         email = f"{first_name}{client.date_of_birth:%y}@example.com"
         profile = ClientProfile(email=email, **client.model_dump())
-        return Client(
-            id=client_id,
-            practice_id=self.cipher.practice_id,
-            status=client.status,
-            created_at=self.now - HISTORY_DURATION,
-            **encrypt_profile(self.cipher, client_id, profile),
+        return Client.model_validate(
+            {
+                "id": client_id,
+                "practice_id": self.cipher.practice_id,
+                "status": client.status,
+                "created_at": self.now - HISTORY_DURATION,
+                **encrypt_profile(self.cipher, client_id, profile),
+            }
         )
 
     def add_appointment(
