@@ -1,13 +1,8 @@
 import { expect, test } from '../support/fixtures.mjs';
+import { leaveAndReturn } from '../support/lockFlow.mjs';
 import { approveSummary, getField, openSession, startRecording } from '../support/sessionFlow.mjs';
 
 const MINUTE_MS = 60 * 1000;
-
-async function leaveAndReturn(phone, biometricResult) {
-  await phone.control('setBiometricResult', biometricResult);
-  await phone.control('goToBackground');
-  await phone.control('goToForeground');
-}
 
 test('unlocking returns to the draft with its edit', async ({ phone }) => {
   await phone.signIn();

@@ -1,21 +1,14 @@
 import { editResponses, failRequests, holdRequests } from '../support/apiOverrides.mjs';
 import { captureWhenShown } from '../support/captureWhenShown.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { leaveAndReturn } from '../support/lockFlow.mjs';
 import { capturePhoneState, emulateSafeAreas } from '../support/screenshots.mjs';
 import { openSession, startRecording } from '../support/sessionFlow.mjs';
-import { getMorningTimeZone } from '../support/timeZones.mjs';
 
-test.use({ timezoneId: getMorningTimeZone() });
 test.beforeEach(({ page }) => emulateSafeAreas(page));
 
 function getCodeField(phone) {
   return phone.page.getByRole('textbox', { name: '6-digit code' });
-}
-
-async function leaveAndReturn(phone, biometricResult) {
-  await phone.control('setBiometricResult', biometricResult);
-  await phone.control('goToBackground');
-  await phone.control('goToForeground');
 }
 
 test('sign-in', async ({ page, phone, practice, server }) => {

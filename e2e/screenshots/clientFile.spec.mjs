@@ -2,11 +2,11 @@ import { editResponses, failRequests, holdRequests } from '../support/apiOverrid
 import { captureWhenShown } from '../support/captureWhenShown.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { capturePhoneState, emulateSafeAreas } from '../support/screenshots.mjs';
-import { getMorningTimeZone } from '../support/timeZones.mjs';
 
+// Chromium's PDF viewer reports no event when it has drawn a page.
+const VIEWER_RENDER_DELAY_MS = 3000;
 const MAIN_SCREEN = { isMainScreen: true };
 
-test.use({ timezoneId: getMorningTimeZone() });
 test.beforeEach(({ page }) => emulateSafeAreas(page));
 
 function searchClients(phone, query) {
@@ -121,6 +121,7 @@ test('documents', async ({ page, phone }) => {
   ]) {
     await phone.getButton(title).first().click();
     await expect(page.getByRole('progressbar')).toBeHidden();
+    await page.waitForTimeout(VIEWER_RENDER_DELAY_MS);
     await capturePhoneState(page, name);
     await phone.tapButton('Back');
   }

@@ -3,11 +3,9 @@ import { captureWhenShown } from '../support/captureWhenShown.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { capturePhoneState, emulateSafeAreas } from '../support/screenshots.mjs';
 import { openSession, recordSession, startRecording } from '../support/sessionFlow.mjs';
-import { getMorningTimeZone } from '../support/timeZones.mjs';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-test.use({ timezoneId: getMorningTimeZone() });
 test.beforeEach(({ page }) => emulateSafeAreas(page));
 
 async function finishSessionOffline(phone) {
@@ -15,6 +13,15 @@ async function finishSessionOffline(phone) {
   await phone.control('setConnected', false);
   await recordSession(phone);
   await phone.tapButton('Finish later');
+}
+
+/** Runs in the page. Holds the speech model's download at 40%. */
+function stallModelDownload() {
+  const { recognizer } = window.phoneServices;
+  recognizer.onDownloadProgress = reportProgress => {
+    recognizer.downloadModel = () => new Promise(() => reportProgress(0.4));
+    return () => {};
+  };
 }
 
 test('full day', async ({ page, phone }) => {
@@ -109,12 +116,10 @@ test('settings', async ({ phone }) => {
 test('speech model', async ({ page, phone }) => {
   await phone.signIn();
   await phone.control('setSpeechAvailability', 'modelRequired');
+  await page.evaluate(stallModelDownload);
   await phone.tapTab('Settings');
   await captureWhenShown(phone, 'Not ready', 'settings-speech-model-required');
 
-  await page.evaluate(() => {
-    window.phoneServices.recognizer.downloadModel = () => new Promise(() => {});
-  });
   await phone.tapButton('Download speech model');
   await captureWhenShown(phone, 'Downloading', 'settings-speech-model-downloading');
 });

@@ -23,5 +23,5 @@ export function useSubmission() {
     }
   }
 
-  return { submit, isSubmitting, error };
+  return { submit, isSubmitting, error, clearError: () => setError(null) };
 }

@@ -11,6 +11,9 @@ import {
   typeText,
 } from '../../testing/userActions';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function renderSignedOut(options) {
   return renderApp({ isSignedIn: false, ...options });
 }

@@ -40,7 +40,7 @@ export function SyncRows() {
         icon={RefreshCw}
         title="Last synced"
         subtitle={lastSyncTime > 0 ? formatDayAndTime(lastSyncTime, now) : 'Not yet'}
-        badge={<Badge {...getSyncBadge(errorCode, pendingWriteCount)} />}
+        badge={lastSyncTime > 0 && <Badge {...getSyncBadge(errorCode, pendingWriteCount)} />}
       />
       {pendingWriteCount > 0 && (
         <ListRow

@@ -8,7 +8,7 @@ import { formatTime } from '../../utils/dates';
 import { useSignOut } from '../Settings/useSignOut';
 import { hasAppointmentAfter } from './schedule';
 
-/** Warns when the sign-in will end before the day's last session does. */
+/** Warns when the sign-in will end before the day's last session finishes. */
 export function ExpiryBanner({ appointments }) {
   const { expiresAt } = useSelector(selectSession);
   const isOnline = useSelector(selectIsOnline);
@@ -17,12 +17,12 @@ export function ExpiryBanner({ appointments }) {
   if (!hasAppointmentAfter(appointments, expiresAt)) {
     return null;
   }
-  const warning = `Your sign-in ends at ${formatTime(expiresAt)}, before your last session does.`;
+  const warning = `Your sign-in ends at ${formatTime(expiresAt)}, before your last session finishes.`;
   return (
     <Banner
       icon={Clock}
-      message={isOnline ? warning : `${warning} Renewing it needs a connection.`}
-      actionLabel="Renew"
+      message={isOnline ? warning : `${warning} Signing in again needs a connection.`}
+      actionLabel="Sign in again"
       onAction={isOnline ? signOut : undefined}
     />
   );
