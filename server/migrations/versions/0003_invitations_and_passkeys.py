@@ -33,3 +33,9 @@ def upgrade() -> None:
         sa.Column("challenge", sa.LargeBinary, nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
+
+
+def downgrade() -> None:
+    op.drop_table("passkey_registrations")
+    op.drop_table("passkeys")
+    op.drop_table("invitations")
