@@ -2,7 +2,6 @@
 import { expect, test as baseTest } from './fixtures.mjs';
 import { signInOtherPhone } from './otherPhone.mjs';
 import { getField, openSession, rateRisk, recordSession } from './sessionFlow.mjs';
-import { getMorningTimeZone } from './timeZones.mjs';
 
 /** Has a drafted note in the seed. */
 export const DRAFTED_CLIENT = 'Tom Nguyen';
@@ -15,7 +14,6 @@ export const SPOKEN_LINES = [
 export const LOCAL_PLAN = 'Keep a sleep diary, and phone on Thursday if the nights get worse.';
 
 export const test = baseTest.extend({
-  timezoneId: getMorningTimeZone(),
   otherPhone: async ({ server, practice }, provide) => {
     await provide(await signInOtherPhone(server, practice));
   },

@@ -1,19 +1,22 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { ListCell } from '../../components/ListCell';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { TextButton } from '../../components/TextButton';
 import { selectLines, selectOwnNote } from '../../store/notes';
+import { SPACING } from '../../theme/tokens';
 import { ActionRow } from '../Session/ActionRow';
 import { describeSession } from '../Session/describeSession';
 import { NoteUnavailable } from '../Session/NoteUnavailable';
 import { TranscriptLine } from '../Session/TranscriptLine';
-import { LineList } from '../Transcript/LineList';
 import { ConflictNotice } from './ConflictNotice';
 import { describeConflict } from './describeConflict';
 import { NoteVersion } from './NoteVersion';
@@ -39,6 +42,14 @@ export function ConflictScreen() {
   ) : (
     <NoteUnavailable title={TITLE} />
   );
+}
+
+function getComparison(note, otherNote, isOtherSelected) {
+  if (otherNote) {
+    return { comparedNote: isOtherSelected ? note : otherNote, differenceLabel: 'Differs' };
+  }
+  const isOnServer = note.confirmed.version > 0;
+  return { comparedNote: isOnServer ? note.confirmed : null, differenceLabel: 'Not sent' };
 }
 
 function Conflict({ note, onChoose }) {
@@ -87,11 +98,17 @@ function Conflict({ note, onChoose }) {
         )
       }
     >
-      <LineList
-        lineIndexes={shownLines.map((line, lineIndex) => lineIndex)}
-        renderLine={lineIndex => <TranscriptLine line={shownLines[lineIndex]} />}
-        header={
-          <>
+      <FlashList
+        data={shownLines}
+        renderItem={({ item: line, index }) => (
+          <ListCell isFirst={index === 0} isLast={index === shownLines.length - 1}>
+            <TranscriptLine line={line} />
+          </ListCell>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <View style={styles.overview}>
             <StorageFailureBanner />
             <ConflictNotice {...notice} />
             {hasOtherNote && (
@@ -107,11 +124,13 @@ function Conflict({ note, onChoose }) {
               <OtherNoteStatus error={error} isSelected={isOtherSelected} onRetry={reload} />
             )}
             {shownNote && (
-              <NoteVersion note={shownNote} comparedNote={isOtherSelected ? note : otherNote} />
+              <NoteVersion note={shownNote} {...getComparison(note, otherNote, isOtherSelected)} />
             )}
-          </>
+          </View>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ overview: { gap: SPACING.md, paddingBottom: SPACING.sm } });

@@ -2,24 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { RatingBadge } from '../../components/RatingBadge';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { areRiskScreensEqual } from '../../services/sync/localNote';
 import { SPACING } from '../../theme/tokens';
 import { SECTIONS } from '../../utils/sections';
-import { RatingBadge, RiskRecord } from '../Session/RiskRecord';
-
-function ContentCard({ title, isDifferent = false, children }) {
-  return (
-    <Card style={styles.card}>
-      <SectionHeading
-        title={title}
-        trailing={isDifferent && <Badge label="Differs" tone="warning" />}
-      />
-      {children}
-    </Card>
-  );
-}
+import { RiskRecord } from '../Session/RiskRecord';
 
 function listParts(note, comparedNote) {
   const sectionParts = SECTIONS.map(({ key, label }) => ({
@@ -42,26 +31,28 @@ function listParts(note, comparedNote) {
 
 /**
  * A read-only note, up to the heading of its transcript. The parts that differ from
- * `comparedNote` come first.
+ * `comparedNote` come first, marked with `differenceLabel`.
  */
-export function NoteVersion({ note, comparedNote }) {
+export function NoteVersion({ note, comparedNote, differenceLabel }) {
   return (
     <>
       {listParts(note, comparedNote).map(({ title, text, riskScreen, isDifferent }) => (
-        <ContentCard key={title} title={title} isDifferent={isDifferent}>
+        <Card key={title} style={styles.card}>
+          <SectionHeading
+            title={title}
+            trailing={
+              <View style={styles.badges}>
+                {riskScreen?.rating && <RatingBadge rating={riskScreen.rating} />}
+                {isDifferent && <Badge label={differenceLabel} tone="warning" />}
+              </View>
+            }
+          />
           {riskScreen ? (
-            <>
-              {riskScreen.rating && (
-                <View style={styles.rating}>
-                  <RatingBadge rating={riskScreen.rating} />
-                </View>
-              )}
-              <RiskRecord riskScreen={riskScreen} />
-            </>
+            <RiskRecord riskScreen={riskScreen} />
           ) : (
             <Text color={text ? 'text' : 'textSecondary'}>{text || 'Nothing written.'}</Text>
           )}
-        </ContentCard>
+        </Card>
       ))}
       {note.lines.length > 0 && <SectionHeading title="Transcript" count={note.lines.length} />}
     </>
@@ -70,5 +61,5 @@ export function NoteVersion({ note, comparedNote }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.md },
-  rating: { alignItems: 'flex-start' },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

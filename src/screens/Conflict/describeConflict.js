@@ -33,7 +33,8 @@ function createDiscardChoice(note, action, label = 'Discard') {
     confirmation: {
       icon: Trash,
       title: 'Discard this phone’s note?',
-      message: 'Its transcript, risk screen and summary will be erased. This can’t be undone.',
+      message:
+        'This phone’s transcript, risk screen and summary will be erased. This can’t be undone.',
       label: 'Discard note',
     },
     action: action ?? discardNote({ noteId: note.id, appointment: note.appointment }),
