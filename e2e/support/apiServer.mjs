@@ -34,6 +34,8 @@ export async function startApiServer() {
     API_PORT: apiPort,
     MODEL_PORT: await findFreePort(),
     PUBLIC_URL: url,
+    // Keeps a developer's own model, set in .env, out of the tests.
+    MODEL_BASE_URL: '',
     DATABASE_URL: getDatabaseUrl(databaseName),
     DATA_DIRECTORY: await mkdtemp(path.join(os.tmpdir(), 'stillnote-data-')),
   };
