@@ -39,7 +39,8 @@ ConfiguredCodeVerifier = Annotated[CodeVerifier, Depends(get_code_verifier)]
 ConfiguredDrafter = Annotated[Drafter, Depends(get_drafter)]
 
 
-async def open_database(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_database(request: Request) -> AsyncIterator[AsyncSession]:
+    context = await get_context(request)
     async with context.session_factory() as database:
         yield database
 
@@ -58,11 +59,11 @@ def require_same_origin(request: Request, public_url: str) -> None:
 
 async def get_caller(
     request: Request,
-    context: Context,
     database: Database,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     cookie: Annotated[str | None, Depends(cookie_scheme)],
 ) -> Caller:
+    context = await get_context(request)
     if bearer:
         token, kind = bearer.credentials, SessionKind.PHONE
     elif cookie:

@@ -15,7 +15,7 @@ from stillnote.documents.models import DOCUMENT_TITLE, Document
 from stillnote.encryption.cipher import PracticeCipher
 from stillnote.errors import NotFoundError
 from stillnote.nested_rows import load_ciphertext, select_nested_rows
-from stillnote.notes.summaries import list_summaries
+from stillnote.notes.summaries import SUMMARIES_QUERY, decrypt_summary
 
 RECENT_SUMMARY_COUNT = 10
 
@@ -26,9 +26,10 @@ CONSENTS = select_nested_rows(
 DOCUMENTS = select_nested_rows(
     select(Document).filter_by(client_id=CLIENT_ID).order_by(col(Document.uploaded_at).desc())
 )
-CLIENT_QUERY = select(Client, CONSENTS.label("consents"), DOCUMENTS.label("documents")).where(
-    col(Client.id) == CLIENT_ID, col(Client.practice_id) == bindparam("practice_id")
-)
+SUMMARIES = select_nested_rows(SUMMARIES_QUERY.limit(RECENT_SUMMARY_COUNT))
+CLIENT_QUERY = select(
+    Client, CONSENTS.label("consents"), DOCUMENTS.label("documents"), SUMMARIES.label("summaries")
+).where(col(Client.id) == CLIENT_ID, col(Client.practice_id) == bindparam("practice_id"))
 
 
 def decrypt_document(cipher: PracticeCipher, row: dict[str, Any]) -> DocumentResponse:
@@ -39,7 +40,7 @@ def decrypt_document(cipher: PracticeCipher, row: dict[str, Any]) -> DocumentRes
 async def read_client_file(database: AsyncSession, caller: Caller, client_id: UUID) -> ClientFile:
     connection = await database.connection()
     parameters = {"client_id": client_id, "practice_id": caller.practice_id}
-    # On a connection, the row has a Client's columns and the two labels, and no ORM object.
+    # On a connection, the row has a Client's columns and the labels, and no ORM object.
     row: Any = (await connection.execute(CLIENT_QUERY, parameters)).first()
     if row is None:
         raise NotFoundError("client")
@@ -52,7 +53,7 @@ async def read_client_file(database: AsyncSession, caller: Caller, client_id: UU
         status=row.status,
         consents=row.consents,
         documents=[decrypt_document(caller.cipher, document) for document in row.documents],
-        summaries=await list_summaries(database, caller.cipher, client, limit=RECENT_SUMMARY_COUNT),
+        summaries=[decrypt_summary(caller.cipher, client, summary) for summary in row.summaries],
     )
     entry = AuditEntry(AuditAction.VIEW, "client", client_id, client_id)
     await commit_with_audit(database, caller, entry)

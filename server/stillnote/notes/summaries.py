@@ -43,8 +43,6 @@ SUMMARIES_QUERY: Select[*tuple[Any, ...]] = (
     .join(User, col(User.id) == SessionNote.approved_by)
     .where(col(SessionNote.client_id) == bindparam("client_id"), IS_NOTE_APPROVED)
     .order_by(col(SessionNote.session_starts_at).desc(), col(SessionNote.id))
-    .limit(bindparam("limit"))
-    .offset(bindparam("offset"))
 )
 
 
@@ -59,6 +57,22 @@ def decrypt_addendum(cipher: PracticeCipher, row: dict[str, Any]) -> AddendumRes
     )
 
 
+def decrypt_summary(
+    cipher: PracticeCipher, client: ClientReference, row: dict[str, Any]
+) -> Summary:
+    """Decrypt a nested row of SUMMARIES_QUERY."""
+    note_id = UUID(row["id"])
+    return Summary(
+        id=note_id,
+        client=client,
+        session_starts_at=row["session_starts_at"],
+        approved_at=row["approved_at"],
+        approved_by=UserReference(id=row["approved_by"], display_name=row["display_name"]),
+        addenda=[decrypt_addendum(cipher, addendum) for addendum in row["addenda"]],
+        **vars(cipher.decrypt(NOTE_APPROVED_TEXT, note_id, load_ciphertext(row["approved_text"]))),
+    )
+
+
 async def list_summaries(
     database: AsyncSession,
     cipher: PracticeCipher,
@@ -68,21 +82,7 @@ async def list_summaries(
     offset: int = 0,
 ) -> list[Summary]:
     """Return the client's approved summaries that meet `conditions`, newest session first."""
-    # where() copies the query, and a copy has to compute its cache key again.
-    query = SUMMARIES_QUERY.where(*conditions) if conditions else SUMMARIES_QUERY
+    query = select_nested_rows(SUMMARIES_QUERY.where(*conditions).limit(limit).offset(offset))
     connection = await database.connection()
-    rows = await connection.execute(
-        query, {"client_id": client.id, "limit": limit, "offset": offset}
-    )
-    return [
-        Summary(
-            id=row.id,
-            client=client,
-            session_starts_at=row.session_starts_at,
-            approved_at=row.approved_at,
-            approved_by=UserReference(id=row.approved_by, display_name=row.display_name),
-            addenda=[decrypt_addendum(cipher, addendum) for addendum in row.addenda],
-            **vars(cipher.decrypt(NOTE_APPROVED_TEXT, row.id, row.approved_text)),
-        )
-        for row in rows.all()
-    ]
+    rows = (await connection.execute(select(query), {"client_id": client.id})).scalar_one()
+    return [decrypt_summary(cipher, client, row) for row in rows]

@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from stillnote.clients.profile import ClientReference
@@ -22,11 +21,11 @@ class AddendumResponse(ApiModel):
 class Summary(ApiModel):
     id: UUID
     client: ClientReference
-    session_starts_at: datetime
+    session_starts_at: UtcDatetime
     appointment_type: str
     sections: Sections
     risk_screen: RiskAssessment
     is_model_drafted: bool
-    approved_at: datetime
+    approved_at: UtcDatetime
     approved_by: UserReference
     addenda: list[AddendumResponse]

@@ -5,6 +5,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from PIL import Image
+from webauthn.helpers import bytes_to_base64url
 
 from stillnote.accounts.models import Invitation
 from stillnote.auth.models import SessionKind, SignInChallenge
@@ -13,8 +14,8 @@ from stillnote.clock import get_current_time
 from stillnote.intake.models import IntakeForm
 from stillnote.notes.models import NoteState
 from stillnote.passkeys.models import Passkey, PasskeyRegistration
+from stillnote.passkeys.relying_party import get_relying_party_id
 from tests.api.examples import EXAMPLES, Access
-from tests.api.passkey_credential import create_registration_credential
 from tests.api.templates import find_placeholders, get_template, replace_node
 from tests.factories import (
     AUTHENTICATOR_SECRET,
@@ -23,6 +24,7 @@ from tests.factories import (
     generate_current_code,
 )
 from tests.intake.forms import create_received_form
+from tests.passkeys.authenticator import SoftwareAuthenticator
 
 
 def create_png_file():
@@ -163,5 +165,9 @@ class Arrangement:
             user_id=self.user.id, challenge=os.urandom(32), expires_at=self.expires_at
         )
         await self.factory.save(registration)
-        origin = self.factory.context.settings.public_url
-        return create_registration_credential(origin, registration.challenge)
+        settings = self.factory.context.settings
+        options = {
+            "rp": {"id": get_relying_party_id(settings)},
+            "challenge": bytes_to_base64url(registration.challenge),
+        }
+        return SoftwareAuthenticator(settings.public_url).create_credential(options)
