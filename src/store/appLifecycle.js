@@ -1,10 +1,11 @@
 import { restoreFailed } from './auth/authSlice';
 import { checkSessionExpiry, restoreSession } from './auth/authThunks';
 import { deleteSavedSession } from './auth/savedSession';
+import { retryFailedPrefetch } from './cache/cacheThunks';
 import { connectivityChanged } from './connectivitySlice';
 import { appStateChanged } from './lock/lockSlice';
 
-const EXPIRY_CHECK_INTERVAL_MS = 30000;
+const CHECK_INTERVAL_MS = 30000;
 
 function waitForRehydration(persistor) {
   return new Promise(resolve => {
@@ -60,7 +61,10 @@ export function startApp() {
     const unsubscribeNetwork = network.subscribe(isConnected =>
       dispatch(connectivityChanged(isConnected)),
     );
-    const expiryTimer = setInterval(() => dispatch(checkSessionExpiry()), EXPIRY_CHECK_INTERVAL_MS);
+    const checkTimer = setInterval(() => {
+      dispatch(checkSessionExpiry());
+      dispatch(retryFailedPrefetch());
+    }, CHECK_INTERVAL_MS);
 
     // A kill with a document open leaves its file behind; a failure here waits for the next launch.
     documentFiles.removeAll().catch(() => {});
@@ -69,7 +73,7 @@ export function startApp() {
     return () => {
       unsubscribeAppState();
       unsubscribeNetwork();
-      clearInterval(expiryTimer);
+      clearInterval(checkTimer);
       noteSync.stop();
     };
   };

@@ -186,6 +186,19 @@ describe('cache', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
+  test.each(['GET /today', 'GET /clients/:id'])(
+    'a failed %s is retried without a tap',
+    async route => {
+      const api = createFakeApi();
+      api.failNext(route, { status: 503, code: 'unavailable' });
+      await renderApp({ api });
+
+      await actAndSettle(() => jest.advanceTimersByTime(MINUTE_MS));
+
+      expect(screen.getByText('Can record')).toBeOnTheScreen();
+    },
+  );
+
   test('a failed first load offers Retry', async () => {
     const api = createFakeApi();
     api.failNext('GET /today', { status: 500, code: 'internal_error' });

@@ -68,7 +68,7 @@ export function refreshToday(day = Date.now()) {
   });
 }
 
-export function refreshPractice() {
+function refreshPractice() {
   return refreshEntry({
     key: PRACTICE_KEY,
     fetchData: fetchPractice,
@@ -135,5 +135,18 @@ export function prefetchDay({ day, maxAgeMs = PREFETCH_MAX_AGE_MS } = {}) {
       dispatch(refreshPractice()),
       isStale(selectClientListUpdatedAt(getState())) && dispatch(refreshClientList()),
     ]);
+  };
+}
+
+/** A connection can recover without any change that NetInfo reports. */
+export function retryFailedPrefetch() {
+  return async (dispatch, getState) => {
+    const today = selectToday(getState());
+    const clientIds = today ? getClientIdsOfDay(today) : [];
+    const todayRequest = selectRequest(getState(), TODAY_KEY);
+    const isFileMissing = clientIds.some(clientId => !selectClientFile(getState(), clientId));
+    if (!todayRequest.isPending && (todayRequest.errorCode !== null || isFileMissing)) {
+      await dispatch(prefetchDay());
+    }
   };
 }
