@@ -182,7 +182,7 @@ export const CLIENT_PAGE_WALKS = [
       await page.getByRole('combobox', { name: 'Client' }).fill('Daniel');
       await page.getByRole('option', { name: 'Daniel Costa' }).click();
       await getButton(page, 'Create link').click();
-      await expect(getButton(page, 'Copy link')).toBeVisible();
+      await expect(getButton(page, 'Copy link')).toBeFocused();
       await visit('intake-link');
       await getButton(page, 'Done').click();
       await visit('intake-forms');

@@ -73,11 +73,19 @@ test('a failed send keeps the answers for another try', async ({ clientPage }) =
   await expect(getHeading(clientPage, 'Thank you')).toBeVisible();
 });
 
-test('the token stays out of the server log', async ({ server, clientPage, intakeUrl }) => {
+test('the token is in no URL or header that a server could log', async ({
+  clientPage,
+  intakeUrl,
+}) => {
+  const requests = [];
+  clientPage.on('request', request => requests.push(request));
+  await clientPage.reload();
+
   await completeIntakeForm(clientPage, intakeUrl, { fullName });
 
-  await expect.poll(() => server.getLog()).toContain('/intake/submit');
-  expect(server.getLog()).not.toContain(new URL(intakeUrl).hash.slice(1));
+  const loggableText = JSON.stringify(requests.map(request => [request.url(), request.headers()]));
+  expect(loggableText).toContain('/intake/submit');
+  expect(loggableText).not.toContain(new URL(intakeUrl).hash.slice(1));
 });
 
 test('a cancelled link no longer opens', async ({ page, clientPage }) => {

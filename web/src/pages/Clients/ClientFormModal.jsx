@@ -80,7 +80,7 @@ export function ClientFormModal({ client, onClose }) {
             autoComplete="off"
             {...form.getInputProps('emergencyContact')}
           />
-          {sameNameClient && save.isIdle && (
+          {sameNameClient && form.isDirty('fullName') && save.isIdle && (
             <Notice color="warning">
               You already have a client called {sameNameClient.fullName}. Carry on only if this is
               someone else.

@@ -13,6 +13,11 @@ import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
 import { useClients } from '../../hooks/useClients';
 
+// The button that had focus is gone once the link exists.
+function focusCopyButton(container) {
+  container?.querySelector('button').focus();
+}
+
 /** Creates a link for `client`, or asks for a client when it is omitted. */
 export function IntakeLinkModal({ client, onClose }) {
   const form = useForm({
@@ -34,7 +39,9 @@ export function IntakeLinkModal({ client, onClose }) {
           )}
           {create.isSuccess ? (
             <>
-              <CopyLink label="Intake link" url={create.data.url} />
+              <div ref={focusCopyButton}>
+                <CopyLink label="Intake link" url={create.data.url} />
+              </div>
               <Notice>
                 Copy it now and send it yourself, as it isn’t shown again. It can be filled in once,
                 until {formatDate(create.data.expiresAt)}.

@@ -2,7 +2,7 @@ import { formatDate } from '../../../../src/utils/dates';
 
 export const INTAKE_STATUSES = {
   sent: { label: 'Link created', tone: 'neutral' },
-  received: { label: 'Ready to review', tone: 'primary' },
+  received: { label: 'To review', tone: 'primary' },
   accepted: { label: 'Accepted', tone: 'success' },
   dismissed: { label: 'Dismissed', tone: 'neutral' },
 };
