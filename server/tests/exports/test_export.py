@@ -155,6 +155,14 @@ async def test_archive_holds_each_document_at_its_listed_path(factory, client, e
     assert [archive.read(document["path"]) for document in documents] == contents
 
 
+async def test_missing_document_fails_the_download(context, factory, client, export):
+    document = await factory.create_document(client)
+    (context.document_storage.directory / document.storage_key).unlink()
+
+    with pytest.raises(FileNotFoundError):
+        await export(format="zip")
+
+
 async def test_file_name_holds_no_client_name(export):
     response = await export(format="zip")
 
