@@ -8,27 +8,41 @@ import {
   continueToSummary,
   getField,
   openLatestSummary,
+  openSession,
   rateRisk,
   recordSession,
+  speakScriptOverTime,
+  startRecording,
+  stopRecording,
 } from '../support/sessionFlow.mjs';
 
 const KEYBOARD_HEIGHT = 336;
 
 test.beforeEach(async ({ page, phone }) => {
+  await page.clock.install();
   await emulateSafeAreas(page);
   await phone.signIn();
 });
 
-async function recordAndRate(phone, { clientName, rating = 'Moderate' } = {}) {
-  await recordSession(phone, { clientName });
+async function completeRiskScreen(phone, rating) {
   await answerRiskItem(phone, 'Hopelessness', 'Yes');
   await answerRiskItem(phone, 'Self-harm thoughts', 'No');
   await rateRisk(phone, rating);
   await attachQuote(phone);
 }
 
+async function recordAndRate(phone, { clientName, rating = 'Moderate' } = {}) {
+  await recordSession(phone, { clientName });
+  await completeRiskScreen(phone, rating);
+}
+
 test('draft, sources, transcript and confirmations', async ({ page, phone }) => {
-  await recordAndRate(phone);
+  await phone.control('recognizer.setScriptInterval', null);
+  await openSession(phone);
+  await startRecording(phone);
+  await speakScriptOverTime(phone);
+  await stopRecording(phone);
+  await completeRiskScreen(phone, 'Moderate');
   await continueToSummary(phone);
   await capturePhoneState(page, 'review-draft', { isMainScreen: true });
 

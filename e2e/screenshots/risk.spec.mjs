@@ -8,11 +8,13 @@ import {
   rateRisk,
   recordSession,
   SCRIPTED_QUOTE,
+  speakScriptOverTime,
   startRecording,
   stopRecording,
 } from '../support/sessionFlow.mjs';
 
 test.beforeEach(async ({ page, phone }) => {
+  await page.clock.install();
   await emulateSafeAreas(page);
   await phone.signIn();
 });
@@ -33,6 +35,7 @@ test('untouched, quote required and rated', async ({ page, phone }) => {
   await capturePhoneState(page, 'risk-moderate');
 
   await phone.tapButton(/^Shorten quote/);
+  await phone.getButton('Done').scrollIntoViewIfNeeded();
   await capturePhoneState(page, 'risk-shorten-quote');
 });
 
@@ -44,9 +47,10 @@ test('high, with a long name', async ({ page, phone }) => {
 });
 
 test('quote picker and typed line', async ({ page, phone }) => {
+  await phone.control('recognizer.setScriptInterval', null);
   await openSession(phone);
   await startRecording(phone);
-  await phone.control('recognizer.finishScript');
+  await speakScriptOverTime(phone);
   await page.getByRole('checkbox', { name: SCRIPTED_QUOTE }).click();
   await stopRecording(phone);
   await phone.tapButton('Add quote');

@@ -1,5 +1,10 @@
 /* The steps of a session. Each takes the `phone` fixture and waits for the screen that follows. */
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
+
+const SCRIPT_URL = new URL('../../dev/fakes/sessionScript.json', import.meta.url);
+const SCRIPT_LINE_INTERVAL_MS = 97_000;
 
 /** A client's line in the fake recognizer's script. */
 export const SCRIPTED_QUOTE = "Some mornings I can't see the point of getting up.";
@@ -13,6 +18,15 @@ export async function openSession(phone, clientName) {
 export async function startRecording(phone) {
   await phone.tapButton('Start recording');
   await expect(phone.getButton('Pause')).toBeVisible();
+}
+
+/** Speaks the script over half an hour. Needs `page.clock.install()` before the app opens. */
+export async function speakScriptOverTime(phone) {
+  await phone.control('recognizer.setScriptInterval', null);
+  for (const line of JSON.parse(readFileSync(SCRIPT_URL, 'utf8'))) {
+    await phone.control('recognizer.emitFinal', line);
+    await phone.page.clock.fastForward(SCRIPT_LINE_INTERVAL_MS);
+  }
 }
 
 export async function stopRecording(phone) {

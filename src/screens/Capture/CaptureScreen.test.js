@@ -19,6 +19,10 @@ function createFakes(arrange) {
   return fakes;
 }
 
+// The fake recognizer sends no levels here, so real time would eventually report a stall.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
 describe('consent', () => {
   test.each([
     ['missing', [], /Maya hasn’t consented to recording/],

@@ -182,6 +182,27 @@ describe('approval', () => {
     expect(screen.getByLabelText('Plan')).toHaveDisplayValue(EDITED_PLAN);
   });
 
+  test('drops the connection error on reconnecting', async () => {
+    const { setOnline } = await openReview();
+    await setOnline(false);
+    await pressButton('Approve');
+
+    await setOnline(true);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('with a cancelled biometric prompt keeps the draft open', async () => {
+    const { api, controls, serverNote } = await openReview();
+    api.failNext(APPROVE_ROUTE, { status: 403, code: 'signature_expired' });
+    controls.setBiometricResult('cancelled');
+
+    await pressButton('Approve');
+
+    expect(serverNote.state).toBe('drafted');
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  });
+
   test('of an empty summary is refused', async () => {
     await openReview({ lines: [] });
 

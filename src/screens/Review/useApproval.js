@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useOpenCrisisSheet } from '../../context/CrisisContext';
 import { useShowDialog } from '../../context/DialogContext';
 import { useShowToast } from '../../context/ToastContext';
+import { useSubmission } from '../../hooks/useSubmission';
+import { selectIsOnline } from '../../store/connectivitySlice';
 import { approveNote } from '../../store/notes';
 import { getFirstName } from '../../utils/names';
 import { isRiskScreenComplete } from '../../utils/risk';
@@ -19,18 +21,22 @@ export function useApproval(note) {
   const openCrisisSheet = useOpenCrisisSheet();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
-  const [isApproving, setIsApproving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const isOnline = useSelector(selectIsOnline);
+  const { submit, isSubmitting, error, clearError } = useSubmission();
+
+  const handleConnectivityChange = useEffectEvent(clearError);
+  useEffect(() => {
+    handleConnectivityChange();
+  }, [isOnline]);
 
   /** Resolves true when the counsellor chooses to approve rather than to call. */
   async function offerCrisisLines() {
+    const firstName = getFirstName(note.appointment.client.fullName);
     const choice = await showDialog({
       icon: Phone,
       tone: 'danger',
       title: 'You rated the risk as high',
-      message: `Does ${getFirstName(
-        note.appointment.client.fullName,
-      )} need crisis support before you approve this summary?`,
+      message: `Does ${firstName} need crisis support before you approve this summary?`,
       actions: [
         { label: 'Show crisis lines', value: 'crisis', variant: 'danger' },
         { label: 'Approve summary', value: 'approve' },
@@ -51,19 +57,18 @@ export function useApproval(note) {
       return;
     }
     Keyboard.dismiss();
-    setErrorMessage(null);
-    setIsApproving(true);
-    try {
+    await submit(async () => {
       if (await dispatch(approveNote(note.id))) {
         showToast('Summary approved');
         returnToToday(navigation);
       }
-    } catch (error) {
-      setErrorMessage(getSignedWriteMessage(error));
-    } finally {
-      setIsApproving(false);
-    }
+    });
   }
 
-  return { approve, isApproving, errorMessage, clearError: () => setErrorMessage(null) };
+  return {
+    approve,
+    isApproving: isSubmitting,
+    errorMessage: error && getSignedWriteMessage(error),
+    clearError,
+  };
 }

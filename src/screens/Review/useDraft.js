@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -28,6 +29,9 @@ function getManualReason({ consents, lines, errorCode, now }) {
  */
 export function useDraft(note) {
   const dispatch = useDispatch();
+  const isRiskScreenOpen = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Risk'),
+  );
   const now = useNow();
   const isOnline = useSelector(selectIsOnline);
   const isDrafting = useSelector(state => selectIsDrafting(state, note.id));
@@ -37,7 +41,8 @@ export function useDraft(note) {
   );
   const [errorCode, setErrorCode] = useState(null);
   const manualReason = getManualReason({ consents, lines, errorCode, now });
-  const needsSections = note.sections === null && isRiskScreenComplete(note.riskScreen);
+  const needsSections =
+    note.sections === null && isRiskScreenComplete(note.riskScreen) && !isRiskScreenOpen;
 
   async function requestDraft({ isRegeneration }) {
     setErrorCode(null);

@@ -7,8 +7,6 @@ import { useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../theme/tokens';
 import { getAnswerLabel, RISK_ITEMS } from '../../utils/risk';
 
-export { RatingBadge } from '../../components/RatingBadge';
-
 export function getQuoteCaption(quote) {
   return quote.inputType === 'typed' ? 'Typed by the counsellor' : null;
 }

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../context/ToastContext';
+import { useSubmission } from '../../hooks/useSubmission';
 import { MAX_ADDENDUM_LENGTH } from '../../services/sync/textRules';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { addAddendum, saveAddendumText, selectAddendumText } from '../../store/notes';
@@ -27,30 +27,21 @@ export function AddendumScreen({ route, navigation }) {
   const isOnline = useSelector(selectIsOnline);
   const summary = useSelector(state => selectCachedSummary(state, route.params));
   const text = useSelector(state => selectAddendumText(state, noteId));
-  const [isSending, setIsSending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const { submit, isSubmitting, error, clearError } = useSubmission();
 
   function handleChangeText(nextText) {
-    if (!isSending) {
-      setErrorMessage(null);
+    if (!isSubmitting) {
+      clearError();
       dispatch(saveAddendumText({ noteId, text: nextText }));
     }
   }
 
   async function sendAddendum() {
-    setErrorMessage(null);
-    setIsSending(true);
-    try {
-      if (await dispatch(addAddendum(noteId))) {
-        showToast('Addendum added');
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+    if (await dispatch(addAddendum(noteId))) {
+      showToast('Addendum added');
+      if (navigation.isFocused()) {
+        navigation.goBack();
       }
-    } catch (error) {
-      setErrorMessage(getSignedWriteMessage(error));
-    } finally {
-      setIsSending(false);
     }
   }
 
@@ -62,8 +53,8 @@ export function AddendumScreen({ route, navigation }) {
         <Button
           label="Add to the record"
           icon={Check}
-          isLoading={isSending}
-          onPress={sendAddendum}
+          isLoading={isSubmitting}
+          onPress={() => submit(sendAddendum)}
         />
       }
     >
@@ -80,9 +71,9 @@ export function AddendumScreen({ route, navigation }) {
           placeholder="A correction, or something you’ve learned since"
           value={text}
           onChangeText={handleChangeText}
-          readOnly={isSending}
+          readOnly={isSubmitting}
           maxLength={MAX_ADDENDUM_LENGTH}
-          error={errorMessage}
+          error={error && getSignedWriteMessage(error)}
           autoFocus
           inputStyle={styles.input}
         />
