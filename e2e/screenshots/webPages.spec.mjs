@@ -1,8 +1,6 @@
 import { test } from '../support/fixtures.mjs';
-import { captureWebState, getMorningTimeZone } from '../support/web.mjs';
+import { captureWebState } from '../support/web.mjs';
 import { WEB_STATES } from '../support/webStates.mjs';
-
-test.use({ timezoneId: getMorningTimeZone() });
 
 for (const [name, showState] of Object.entries(WEB_STATES)) {
   test(`web: ${name}`, async ({ page, server, practice }) => {

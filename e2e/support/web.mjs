@@ -9,12 +9,6 @@ export const WEB_VIEWPORTS = {
   phone: { width: 390, height: 844 },
 };
 
-/** A time zone in which it is now about 9 am, so that the seeded day lies in working hours. */
-export function getMorningTimeZone() {
-  const hoursBehindUtc = ((new Date().getUTCHours() - 9 + 36) % 24) - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
-
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }

@@ -1,8 +1,6 @@
 import { expect, test } from '../support/fixtures.mjs';
-import { expectAccessibleInEveryVariant, getMorningTimeZone } from '../support/web.mjs';
+import { expectAccessibleInEveryVariant } from '../support/web.mjs';
 import { WEB_STATES } from '../support/webStates.mjs';
-
-test.use({ timezoneId: getMorningTimeZone() });
 
 for (const [name, showState] of Object.entries(WEB_STATES)) {
   test(`${name} is accessible and obeys the content security policy`, async ({

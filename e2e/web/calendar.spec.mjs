@@ -29,6 +29,8 @@ async function dragByHours(page, locator, hourCount) {
   await page.mouse.up();
 }
 
+test.use({ timezoneId: 'Australia/Sydney' });
+
 test.beforeEach(({ page, server, practice }) =>
   signInOnWeb(page, server, practice, `calendar?date=${DATE}`),
 );

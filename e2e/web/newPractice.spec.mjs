@@ -18,13 +18,7 @@ import {
   recordSession,
   SCRIPTED_QUOTE,
 } from '../support/sessionFlow.mjs';
-import {
-  acceptInvitation,
-  chooseClient,
-  getButton,
-  getMorningTimeZone,
-  openSidebarLink,
-} from '../support/web.mjs';
+import { acceptInvitation, chooseClient, getButton, openSidebarLink } from '../support/web.mjs';
 
 const ADMIN = { email: 'noor@example.com', password: 'paperbark river stone' };
 const CLIENT = { fullName: 'Ruth Adler' };
@@ -42,8 +36,6 @@ const test = baseTest.extend({
     await server.stop();
   },
 });
-
-test.use({ timezoneId: getMorningTimeZone() });
 
 test('a practice goes from an empty database to an exported, audited summary', async ({
   page,

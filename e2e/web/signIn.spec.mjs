@@ -144,6 +144,23 @@ test('the calendar works after signing in again', async ({ page, server, practic
   await expect(page.getByLabel('Start time')).toHaveValue('10:00');
 });
 
+test('a tab follows another tab’s change of user', async ({ page, context, server, practice }) => {
+  const otherLogin = await server.callDevRoute('POST', '/practices', { scenario: 'full' });
+  await signInOnWeb(page, server, practice);
+  await expect(page.getByText('All up to date')).toBeVisible();
+  await expect(page.getByText('No appointments this week')).toBeVisible();
+  const otherTab = await context.newPage();
+  // Keeps the first tab from finding the session ended before the second one has begun.
+  await page.route('**/auth/session', route => route.abort());
+  await context.clearCookies();
+  await signInOnWeb(otherTab, server, otherLogin);
+  await page.unroute('**/auth/session');
+
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByRole('link', { name: 'Hannah Lee Account' })).toBeVisible();
+});
+
 test('the menu at phone width leads to each page', async ({ page, server, practice }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await signInOnWeb(page, server, practice);

@@ -1,5 +1,5 @@
 import { ModalsProvider } from '@mantine/modals';
-import { createBrowserRouter, Navigate, Outlet } from 'react-router';
+import { createBrowserRouter, Navigate, Outlet, ScrollRestoration } from 'react-router';
 import { CLIENT_ROUTES, PUBLIC_INTAKE_ROUTES } from './clientRoutes';
 import { StartupScreen } from './components/StartupScreen';
 import { AppLayout } from './layout/AppLayout';
@@ -39,33 +39,44 @@ const SIGNED_IN_ROUTES = [
   { path: '*', Component: NotFoundPage },
 ];
 
+const PUBLIC_ROUTES = [
+  ...PUBLIC_INTAKE_ROUTES,
+  {
+    path: 'invitation',
+    lazy: {
+      Component: async () => (await import('./pages/Invitation/InvitationPage')).InvitationPage,
+    },
+  },
+];
+
+function PublicRoot() {
+  return (
+    <ModalsProvider>
+      <Outlet />
+    </ModalsProvider>
+  );
+}
+
+// The modals are inside the gate, so that an open one releases its focus trap with the session.
+function SignedInRoot() {
+  return (
+    <SessionGate>
+      <ModalsProvider>
+        <AppLayout />
+        <ScrollRestoration />
+      </ModalsProvider>
+    </SessionGate>
+  );
+}
+
 export const router = createBrowserRouter(
   [
     {
-      element: (
-        <ModalsProvider>
-          <Outlet />
-        </ModalsProvider>
-      ),
       ErrorBoundary: CrashPage,
       HydrateFallback: StartupScreen,
       children: [
-        ...PUBLIC_INTAKE_ROUTES,
-        {
-          path: 'invitation',
-          lazy: {
-            Component: async () =>
-              (await import('./pages/Invitation/InvitationPage')).InvitationPage,
-          },
-        },
-        {
-          element: (
-            <SessionGate>
-              <AppLayout />
-            </SessionGate>
-          ),
-          children: SIGNED_IN_ROUTES,
-        },
+        { Component: PublicRoot, children: PUBLIC_ROUTES },
+        { Component: SignedInRoot, children: SIGNED_IN_ROUTES },
       ],
     },
   ],

@@ -8,7 +8,7 @@ export function useSearchParamState() {
   function updateParams(changes) {
     const entries = Object.entries({ ...params, ...changes }).filter(([, value]) => value);
     // flushSync keeps a controlled input from showing its old value until the navigation ends.
-    setSearchParams(entries, { replace: true, flushSync: true });
+    setSearchParams(entries, { replace: true, flushSync: true, preventScrollReset: true });
   }
 
   return [params, updateParams];

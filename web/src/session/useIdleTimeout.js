@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { fetchSession, submitLogout } from '../../../src/api/auth';
 import { apiClient } from '../apiClient';
+import { restartApp } from '../hooks/useSession';
 import { queryClient, SESSION_QUERY_KEY } from '../queryClient';
 
 const IDLE_TIMEOUT_MS = 15 * 60_000;
@@ -25,10 +26,10 @@ function endSession() {
  * also reported to the server, which applies the same timeout to requests.
  */
 export function useIdleTimeout(session) {
-  const sessionId = session?.sessionId;
+  const userId = session?.user.id;
 
   useEffect(() => {
-    if (!sessionId) {
+    if (!userId) {
       return undefined;
     }
     recordActivity();
@@ -42,6 +43,10 @@ export function useIdleTimeout(session) {
         // After a failure reportedAt is unchanged, so the next check tries again.
         const current = await fetchSession(apiClient).catch(() => null);
         reportedAt = current ? lastActivityAt : reportedAt;
+        if (current && current.user.id !== userId) {
+          // Another tab signed in as someone else, and this page must not act in their name.
+          restartApp();
+        }
       }
     }
 
@@ -55,5 +60,5 @@ export function useIdleTimeout(session) {
       clearInterval(interval);
       listeners.abort();
     };
-  }, [sessionId]);
+  }, [userId]);
 }

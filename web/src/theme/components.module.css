@@ -12,6 +12,10 @@
   font-weight: 700;
 }
 
+.button[data-variant='default'] {
+  border-color: var(--color-control-border);
+}
+
 .card {
   border: 1px solid var(--color-border);
   background: var(--color-surface);

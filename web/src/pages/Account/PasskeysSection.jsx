@@ -44,9 +44,11 @@ function PasskeyList({ passkeys, onRemove }) {
           key={passkey.id}
           leading={<IconTile icon={KeyRound} />}
           title={passkey.name}
-          subtitle={`Added ${formatDate(passkey.createdAt)} · ${
-            passkey.lastUsedAt ? `Last used ${formatDate(passkey.lastUsedAt)}` : 'Not used yet'
-          }`}
+          subtitle={
+            passkey.lastUsedAt
+              ? `Last used ${formatDate(passkey.lastUsedAt)}`
+              : `Added ${formatDate(passkey.createdAt)}`
+          }
           trailing={
             <Button
               variant="subtle"
@@ -92,7 +94,7 @@ export function PasskeysSection() {
   return (
     <Section
       title="Passkeys"
-      description="After your password, use your face, fingerprint or a security key instead of a code, here or on your phone."
+      description="Use your face, fingerprint or a security key instead of a code, here or on your phone."
       action={
         browserSupportsWebAuthn() && (
           <Button variant="light" leftSection={<Plus size={18} />} onClick={addition.open}>

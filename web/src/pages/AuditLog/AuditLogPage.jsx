@@ -77,7 +77,7 @@ export function AuditLogPage() {
   return (
     <Page
       title="Audit log"
-      subtitle="Every view, edit, approval and export. Nobody can change or remove an entry."
+      subtitle="Every view, edit, approval and export. Entries can’t be changed or removed."
       actions={
         <Button
           variant="light"

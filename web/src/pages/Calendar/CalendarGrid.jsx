@@ -60,7 +60,7 @@ function convertToBooking({ start, end, allDay }) {
   if (minutes >= SLOT_MINUTES) {
     return { startsAt: start, durationMinutes: minutes };
   }
-  // A click selects five minutes, and means the slot that was clicked.
+  // A click selects 15 minutes, and means the slot that was clicked.
   return {
     startsAt: roundToNearestMinutes(start, { nearestTo: SLOT_MINUTES, roundingMethod: 'floor' }),
   };
@@ -114,7 +114,7 @@ export function CalendarGrid({ appointments, view, date, hasWeekend, onBook, onO
       slotMinTime={{ hours: firstHour }}
       slotMaxTime={{ hours: lastHour }}
       slotDuration={{ minutes: SLOT_MINUTES }}
-      snapDuration={{ minutes: 5 }}
+      snapDuration={{ minutes: 15 }}
       slotEventOverlap={false}
       slotLabelContent={slot => format(slot.date, 'h aaa')}
       dayHeaderContent={day => (view === 'month' ? day.text : format(day.date, 'EEE d'))}

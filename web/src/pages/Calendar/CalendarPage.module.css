@@ -23,7 +23,7 @@
 
 @media (width >= 75em) {
   .columns {
-    grid-template: 'schedule counsellor' auto 'schedule attention' 1fr / minmax(0, 1fr) 18.75rem;
+    grid-template: 'schedule counsellor' auto 'schedule attention' 1fr / minmax(0, 1fr) 20rem;
     column-gap: 1.25rem;
   }
 
