@@ -84,9 +84,10 @@ export function createEncryptedStorage({ storage, keychain }) {
   return {
     getAllKeys,
 
-    /** Loads the key, or creates it if there are no encrypted rows. A failed call can be repeated. */
+    /** Rejects unless both the keychain and storage are readable. A failed call can be repeated. */
     async open() {
       await getKey();
+      await getAllKeys();
     },
 
     async getItem(key) {

@@ -77,6 +77,13 @@ test('a failed keychain read is retried and keeps the key', async () => {
   expect(await encryptedStorage.getItem('row')).toBe('Nguyễn said 🙂');
 });
 
+test('open rejects while storage is unreadable', async () => {
+  const device = await createDeviceWithRow();
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValue(new Error('Database is locked'));
+
+  await expect(createEncryptedStorage(device).open()).rejects.toThrow('Database is locked');
+});
+
 test('no key is created while encrypted rows exist', async () => {
   const device = await createDeviceWithRow();
   await device.keychain.deleteSecret('storageKey');

@@ -115,7 +115,7 @@ test('a summary written after a lost response is sent without a conflict', async
   await loseDraftResponse();
 
   await editPlan('My plan.');
-  await phone.advanceTime(20000);
+  await phone.run(notes.syncNow());
 
   expect(api.data.notes[0].sections.plan).toBe('My plan.');
 });

@@ -1,6 +1,7 @@
 import { convertFromRows, convertToRows } from '../../services/storage/noteRows';
 import { createRowMirror } from '../../services/storage/rowMirror';
 import { createSyncQueue } from '../../services/sync/syncQueue';
+import { selectAuthStatus } from '../auth/authSlice';
 import { selectIsOnline } from '../connectivitySlice';
 import {
   selectHasPendingWrites,
@@ -10,7 +11,7 @@ import {
   selectUserId,
 } from './selectors';
 import { sendNoteWrites, sendViewEvents } from './sendThunks';
-import { recordsRestored, storageStatusChanged } from './slice';
+import { cachedNotesRemoved, recordsRestored, storageStatusChanged } from './slice';
 
 const ROW_KEY_PREFIX = 'notes/';
 const STORAGE_RETRY_DELAY_MS = 5000;
@@ -78,6 +79,10 @@ export function createNoteSync({ dispatch, getState, subscribe }, { encryptedSto
       }
     }
     dispatch(recordsRestored({ records, damagedKeys }));
+    // A sign-in that expired while the app was closed ends before these rows are read.
+    if (selectAuthStatus(getState()) === 'signedOut') {
+      dispatch(cachedNotesRemoved());
+    }
   }
 
   /** Reads storage once. After a failure, which sets `hasReadFailed`, the next call retries. */

@@ -102,6 +102,8 @@ function sendNextWrite(noteId) {
         throw error;
       }
       await dispatch(handleRefusal(note, error));
+      // Unless the note is now refused, the write is pending again on the server's newer version.
+      await dispatch(sendNextWrite(noteId));
     }
   };
 }

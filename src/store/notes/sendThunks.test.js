@@ -190,6 +190,15 @@ test('an offline view is sent with its real time', async () => {
   expect(api.data.viewEvents).toMatchObject([{ entityId: 'client-id', at }]);
 });
 
+test('a launch after the sign-in expired deletes notes that the server has in full', async () => {
+  await phone.recordRatedNote();
+  jest.setSystemTime(Date.now() + 13 * HOUR_MS);
+
+  await phone.restart();
+
+  expect(await phone.listNoteRowKeys()).toEqual([]);
+});
+
 describe('after sign-out', () => {
   test('pending writes are sent when their user signs in again', async () => {
     const noteId = await recordNoteOffline();

@@ -40,6 +40,14 @@ function isCacheOnly(note, transcript) {
   );
 }
 
+function deleteCachedNotes(state) {
+  const { byId, transcripts } = original(state);
+  Object.values(byId)
+    .filter(note => isCacheOnly(note, transcripts[note.id]))
+    .forEach(note => deleteNote(state, note.id));
+  state.lastSentAt = null;
+}
+
 const notesSlice = createSlice({
   name: 'notes',
   initialState,
@@ -76,6 +84,7 @@ const notesSlice = createSlice({
       storeNote(state, note, lines);
       storeNote(state, createDiscardedNote(original(state.byId[oldNoteId])));
     },
+    cachedNotesRemoved: deleteCachedNotes,
     noteRemoved(state, { payload: noteId }) {
       deleteNote(state, noteId);
     },
@@ -145,13 +154,7 @@ const notesSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(signedOut, state => {
-      const { byId, transcripts } = original(state);
-      Object.values(byId)
-        .filter(note => isCacheOnly(note, transcripts[note.id]))
-        .forEach(note => deleteNote(state, note.id));
-      state.lastSentAt = null;
-    });
+    builder.addCase(signedOut, deleteCachedNotes);
   },
 });
 
@@ -161,6 +164,7 @@ export const {
   addendumAdded,
   addendumRemoved,
   addendumStored,
+  cachedNotesRemoved,
   draftEnded,
   draftReceived,
   draftStarted,

@@ -2,26 +2,29 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { hasPhoneOnlyData } from '../../services/sync/pendingWrites';
 import { isRiskScreenComplete } from '../../utils/risk';
+import { isSummaryEmpty } from '../../utils/sections';
 import { selectOwnNotes } from './selectors';
 
-function getNextStep(state, hasRiskScreen) {
+function getNextStep({ state, hasRiskScreen, hasSummary }) {
   if (state === 'recording') {
     return 'resume';
   }
   if (!hasRiskScreen) {
     return 'risk';
   }
-  return state === 'drafted' ? 'review' : 'summary';
+  return hasSummary ? 'review' : 'summary';
 }
 
 function describeLocalNote(note, transcript, appointments) {
-  const { id, state, appointment, riskScreen, refusal } = note;
+  const { id, state, appointment, riskScreen, sections, refusal } = note;
+  const hasRiskScreen = isRiskScreenComplete(riskScreen);
+  const hasSummary = sections !== null && !isSummaryEmpty(sections);
   return {
     id,
     state,
     // The calendar may have moved the appointment since the note began.
     appointment: appointments.find(other => other.id === appointment.id) ?? appointment,
-    nextStep: refusal ? 'resolve' : getNextStep(state, isRiskScreenComplete(riskScreen)),
+    nextStep: refusal ? 'resolve' : getNextStep({ state, hasRiskScreen, hasSummary }),
     isOnPhoneOnly: hasPhoneOnlyData(note, transcript),
     refusalCode: refusal?.code ?? null,
   };
@@ -32,7 +35,7 @@ function describeServerNote({ id, state, appointment, hasRiskScreen }) {
     id,
     state,
     appointment,
-    nextStep: getNextStep(state, hasRiskScreen),
+    nextStep: getNextStep({ state, hasRiskScreen, hasSummary: state === 'drafted' }),
     isOnPhoneOnly: false,
     refusalCode: null,
   };

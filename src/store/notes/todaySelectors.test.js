@@ -40,6 +40,12 @@ test('a note that both the phone and the server have is listed once', async () =
   expect(getToday().notes).toMatchObject([{ nextStep: 'summary', isOnPhoneOnly: false }]);
 });
 
+test('a manual summary with no text still needs its summary', async () => {
+  await phone.run(notes.startManualSummary(await phone.recordRatedNote()));
+
+  expect(getToday().notes).toMatchObject([{ nextStep: 'summary' }]);
+});
+
 test('a pending discard frees the appointment', async () => {
   const noteId = await phone.recordRatedNote();
   await phone.run(refreshToday());
