@@ -1,6 +1,6 @@
-import { NativeModules, Platform } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 
-import { biometrics } from './biometrics';
+import { BACKGROUND_TIMEOUT_MS, biometrics } from './biometrics';
 
 const { ReactNativeBiometrics: nativeModule } = NativeModules;
 const SIGN_REQUEST = { payload: 'session:1', promptMessage: 'Unlock' };
@@ -19,6 +19,7 @@ const SIGNATURE_FAILURES = Platform.select({
     ['Too many attempts. Use screen lock instead.', 'failed'],
     ['Error generating signature: Key permanently invalidated', 'keyInvalid'],
     ['Error generating signature: FragmentActivity must not be null.', 'unavailable'],
+    ['Error creating signature', 'unavailable'],
   ],
 });
 
@@ -74,9 +75,54 @@ test('the passcode prompt accepts device credentials', async () => {
 
 test.each([
   ['Error Domain=com.apple.LocalAuthentication Code=-4', 'cancelled'],
+  ['Error displaying local biometric prompt: FragmentActivity must not be null.', 'cancelled'],
   ['Too many attempts. Try again later.', 'failed'],
 ])('the passcode prompt maps "%s" to %s', async (message, status) => {
   nativeModule.simplePrompt.mockRejectedValue(new Error(message));
 
   expect(await biometrics.promptPasscode({ promptMessage: 'Unlock' })).toEqual({ status });
+});
+
+describe('a translated error', () => {
+  function emitAppState(state) {
+    const [, emitChange] = AppState.addEventListener.mock.lastCall;
+    emitChange(state);
+  }
+
+  // iOS includes a code in the message of every cancellation.
+  const expectedBackgroundStatus = Platform.select({ ios: 'failed', android: 'cancelled' });
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is a failed attempt if the app stays active', async () => {
+    nativeModule.createSignature.mockRejectedValue(new Error('Trop de tentatives.'));
+
+    const result = biometrics.signPayload(SIGN_REQUEST);
+    await jest.advanceTimersByTimeAsync(BACKGROUND_TIMEOUT_MS);
+
+    expect(await result).toEqual({ status: 'failed' });
+  });
+
+  test(`is ${expectedBackgroundStatus} if the app enters the background just after it`, async () => {
+    nativeModule.createSignature.mockRejectedValue(new Error('Opération annulée.'));
+
+    const result = biometrics.signPayload(SIGN_REQUEST);
+    await jest.advanceTimersByTimeAsync(BACKGROUND_TIMEOUT_MS - 1);
+    emitAppState('background');
+
+    expect(await result).toEqual({ status: expectedBackgroundStatus });
+  });
+
+  test(`is ${expectedBackgroundStatus} if it arrives after a return from the background`, async () => {
+    nativeModule.simplePrompt.mockImplementation(async () => {
+      emitAppState('background');
+      emitAppState('active');
+      throw new Error('Opération annulée.');
+    });
+
+    const result = await biometrics.promptPasscode({ promptMessage: 'Unlock' });
+
+    expect(result).toEqual({ status: expectedBackgroundStatus });
+  });
 });
