@@ -8,7 +8,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Trash from 'lucide-react-native/icons/trash';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,7 +15,6 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
-import { useTheme } from '../../context/ThemeContext';
 import { isRiskScreenComplete } from '../../utils/risk';
 import { returnToToday } from '../Session/sessionNavigation';
 import { useDiscardNote } from '../Session/useDiscardNote';
@@ -67,21 +65,16 @@ function getStatus(note, { isDrafting, isOnline, errorCode, manualReason }) {
 /** The review screen while there is no draft to show. */
 export function DraftPending({ header, note, draft }) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const confirmDiscard = useDiscardNote(note);
   const status = getStatus(note, draft);
   const isStuck = status === 'failed' || status === 'offline';
   const openRoute = name => navigation.navigate(name, { noteId: note.id });
 
-  const finishLater = {
-    label: 'Finish later',
-    icon: Clock,
-    variant: 'tonal',
-    onPress: () => returnToToday(navigation),
-  };
+  const finishLater = () => returnToToday(navigation);
   const mainAction = {
-    drafting: finishLater,
-    offline: finishLater,
+    // Approve replaces this button without warning, so it must not invite a tap.
+    drafting: { label: 'Drafting', variant: 'tonal', isLoading: true },
+    offline: { label: 'Finish later', icon: Clock, variant: 'tonal', onPress: finishLater },
     failed: {
       label: 'Retry',
       icon: RefreshCw,
@@ -93,11 +86,7 @@ export function DraftPending({ header, note, draft }) {
   return (
     <Screen header={header} footer={<Button {...mainAction} />}>
       <StorageFailureBanner />
-      <EmptyState {...CONTENT_BY_STATUS[status]}>
-        {status === 'drafting' && (
-          <ActivityIndicator aria-label="Drafting" color={colors.primary} />
-        )}
-      </EmptyState>
+      <EmptyState {...CONTENT_BY_STATUS[status]} />
       <ListCard>
         <ListRow
           icon={TextAlignStart}
@@ -115,6 +104,15 @@ export function DraftPending({ header, note, draft }) {
         )}
         {isStuck && (
           <ListRow icon={Trash} tone="neutral" title="Discard this note" onPress={confirmDiscard} />
+        )}
+        {status === 'drafting' && (
+          <ListRow
+            icon={Clock}
+            title="Finish later"
+            subtitle="The note will wait on Today"
+            accessibilityLabel="Finish later"
+            onPress={finishLater}
+          />
         )}
       </ListCard>
     </Screen>

@@ -42,6 +42,17 @@ describe('drafting', () => {
     expect(screen.getByLabelText('Plan')).toHaveDisplayValue(/^Drafted plan/);
   });
 
+  test('carries on after Finish later', async () => {
+    const { api } = await renderUndraftedNote();
+    const releaseDraft = api.holdRoute(DRAFT_ROUTE);
+    await pressNoteRow();
+
+    await pressButton('Finish later');
+    await actAndSettle(releaseDraft);
+
+    expect(screen.getAllByRole('button', { name: /Draft ready/ })[0]).toBeOnTheScreen();
+  });
+
   test('a failure is retried only on Retry', async () => {
     const { api } = await renderUndraftedNote();
     api.failNext(DRAFT_ROUTE, DRAFT_FAILURE);

@@ -13,7 +13,7 @@ import { TextButton } from '../../components/TextButton';
 import { useOpenCrisisSheet } from '../../context/CrisisContext';
 import { SPACING } from '../../theme/tokens';
 import { getFirstName } from '../../utils/names';
-import { RISK_RATINGS } from '../../utils/risk';
+import { getRiskScreenProblem, RISK_RATINGS } from '../../utils/risk';
 import { AttachedQuote } from './AttachedQuote';
 
 export function RatingCard({ note, riskScreen, problem, onLayout }) {
@@ -52,7 +52,7 @@ export function RatingCard({ note, riskScreen, problem, onLayout }) {
         <Text variant="bodyStrong" style={styles.quoteTitle}>{`In ${firstName}’s words`}</Text>
         <TextButton label="Add quote" icon={Plus} onPress={openQuotes} />
       </View>
-      {quotes.length === 0 && !problemMessage && (
+      {getRiskScreenProblem(riskScreen) === 'quote_required' && !problemMessage && (
         <Text variant="secondary">A moderate or high rating needs at least one quote.</Text>
       )}
       {note.unsentText.trim() !== '' && (

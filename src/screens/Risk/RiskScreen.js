@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { describeSession } from '../Session/describeSession';
 import { NoteLoader } from '../Session/NoteLoader';
 import { SessionHeader } from '../Session/SessionHeader';
 import { returnToToday } from '../Session/sessionNavigation';
+import { useDiscardNote } from '../Session/useDiscardNote';
 import { RatingCard } from './RatingCard';
 import { useRiskScreen } from './useRiskScreen';
 
@@ -28,6 +30,7 @@ export function RiskScreen() {
 function RiskForm({ note }) {
   const navigation = useNavigation();
   const riskScreen = useRiskScreen(note);
+  const confirmDiscard = useDiscardNote(note);
   const scrollRef = useRef(null);
   const ratingCardTopRef = useRef(0);
   const [blockedCount, setBlockedCount] = useState(0);
@@ -86,6 +89,12 @@ function RiskForm({ note }) {
         riskScreen={riskScreen}
         problem={blockedCount > 0 ? problem : null}
         onLayout={event => (ratingCardTopRef.current = event.nativeEvent.layout.y)}
+      />
+      <TextButton
+        label="Discard this note"
+        icon={Trash}
+        color="textSecondary"
+        onPress={confirmDiscard}
       />
     </Screen>
   );

@@ -80,6 +80,15 @@ test('an unfinished screen survives Finish later and a restart', async () => {
   expect(getRadio('Means', 'No')).toBeChecked();
 });
 
+test('a note can be discarded without a rating', async () => {
+  const { serverNote } = await openNote();
+
+  await pressButton('Discard this note');
+  await pressButton('Discard note');
+
+  expect(serverNote.state).toBe('discarded');
+});
+
 describe('quotes', () => {
   test('the search narrows the lines', async () => {
     await openNote();

@@ -22,7 +22,7 @@ export function useDiscardNote(note) {
       message:
         note.state === 'recording'
           ? 'Everything recorded or typed in this session will be erased. This can’t be undone.'
-          : 'The transcript, risk screen and draft will be erased. This can’t be undone.',
+          : 'The transcript, risk screen and any draft will be erased. This can’t be undone.',
       actions: [{ label: 'Discard note', value: true, variant: 'danger' }],
       cancelLabel: 'Keep it',
     });

@@ -80,7 +80,7 @@ export function SummaryScreen({ route, navigation }) {
       {error && (
         <Banner
           icon={CloudOff}
-          message="This is the copy on your phone. It may lack new addenda."
+          message="This is the copy on your phone. Newer addenda may be missing."
         />
       )}
       <ListCard>
