@@ -10,6 +10,7 @@ import { convertServerNote, isClosed } from '../../services/sync/localNote';
 import { copyAsNewNote, mergeNotes, removeSpeech } from '../../services/sync/mergeNotes';
 import { createEmptySections } from '../../utils/sections';
 import { saveAddendumText } from './addendumThunks';
+import { appendLine } from './editThunks';
 import { requireConnection, requireNote } from './preconditions';
 import { selectAddendumText, selectLines, selectOwnNote } from './selectors';
 import { closeNote } from './sendThunks';
@@ -77,11 +78,13 @@ export function retryRefusedNote(noteId) {
 
 /** For a recording without consent. */
 export function replaceRecordingWithManualSummary(noteId) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
+    const { unsentText: text, elapsedMs: offsetMs, generation } = requireNote(getState(), noteId);
+    // This also stops the note, so its unsent text becomes a line, as it does at Stop.
+    await dispatch(appendLine({ noteId, text, offsetMs, inputType: 'typed' }));
     const { note, lines } = removeSpeech(selectContent(getState(), noteId));
     // A model draft is derived from the speech, so only sections written by hand remain.
-    const isModelDrafted = requireNote(getState(), noteId).generation !== null;
-    const sections = isModelDrafted || !note.sections ? createEmptySections() : note.sections;
+    const sections = generation || !note.sections ? createEmptySections() : note.sections;
     return dispatch(replaceNote({ note: { ...note, state: 'drafted', sections }, lines }));
   };
 }

@@ -55,6 +55,14 @@ describe('a recording refused for consent', () => {
     ]);
   });
 
+  test('keeps text that was still being typed', async () => {
+    await phone.run(notes.saveUnsentText({ noteId, text: 'Seemed tired.' }));
+
+    await phone.run(notes.replaceRecordingWithManualSummary(noteId));
+
+    expect(getServerLineTexts()).toEqual(['Said at the door.', 'Seemed tired.']);
+  });
+
   test('leaves no speech in storage', async () => {
     await phone.run(notes.replaceRecordingWithManualSummary(noteId));
 

@@ -51,10 +51,6 @@ export function selectTranscript(state, noteId) {
 
 export const selectLines = createSelector([selectTranscript], getLines);
 
-export function selectLineCount(state, noteId) {
-  return selectTranscript(state, noteId).lineCount;
-}
-
 export function selectIsDrafting(state, noteId) {
   return state.notes.draftingIds.includes(noteId);
 }
