@@ -15,7 +15,9 @@ import {
 const LONG_SESSION_LINE_COUNT = 2000;
 const MAX_RENDERED_LINE_COUNT = 60;
 
-const getLineText = number => `This is line number ${number} of a long session.`;
+// The lengths vary, so that the list has to correct its estimated row heights.
+const getLineText = number =>
+  `This is line number ${number}${' of a long session'.repeat((number * number) % 11)}.`;
 
 test.describe('a long recording', () => {
   test.beforeEach(async ({ page, phone }) => {
@@ -37,10 +39,21 @@ test.describe('a long recording', () => {
     expect(await page.getByRole('checkbox').count()).toBeLessThan(MAX_RENDERED_LINE_COUNT);
   });
 
+  test('follows the newest line again after Hide and Show', async ({ phone }) => {
+    await phone.tapButton('Hide transcript');
+    await phone.tapButton('Show transcript');
+
+    await phone.control('recognizer.emitFinal', 'One more thing.');
+
+    await expect(phone.getText('One more thing.')).toBeInViewport();
+  });
+
   test('stays where the counsellor has scrolled to', async ({ page, phone }) => {
     const newestLine = phone.getText(getLineText(LONG_SESSION_LINE_COUNT));
     await newestLine.hover();
-    await page.mouse.wheel(0, -3000);
+    for (let stepCount = 0; stepCount < 20; stepCount += 1) {
+      await page.mouse.wheel(0, -40);
+    }
     await expect(newestLine).not.toBeInViewport();
 
     await phone.control('recognizer.emitPartial', 'One more thing');

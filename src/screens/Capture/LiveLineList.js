@@ -23,16 +23,19 @@ export const LiveLineList = memo(function LiveLineListContent({
 }) {
   const listRef = useRef(null);
   const isFollowingRef = useRef(true);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const { offset, contentHeight } = lastScrollRef.current;
+    // The offset also drops when the list replaces its estimated row heights with measured ones.
+    const isScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
     if (distanceToEnd <= FOLLOW_DISTANCE) {
       isFollowingRef.current = true;
-    } else if (contentOffset.y < lastOffsetRef.current) {
+    } else if (isScrollingUp) {
       isFollowingRef.current = false;
     }
-    lastOffsetRef.current = contentOffset.y;
+    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
   }
 
   function followNewestLine() {
