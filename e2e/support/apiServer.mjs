@@ -1,4 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import net from 'node:net';
@@ -9,14 +10,24 @@ import { expect } from '@playwright/test';
 
 import { DATABASE_URL, PYTHON_PATH, ROOT_DIRECTORY } from '../../dev/environment.mjs';
 
+// Below the ephemeral range, where an outgoing connection could take a port before the server binds.
+const MIN_PORT = 20_000;
+const MAX_PORT = 32_000;
 const STARTUP_TIMEOUT_MS = 120_000;
 const QUERY_SCRIPT = path.join(import.meta.dirname, 'run_query.py');
 
 async function findFreePort() {
-  const listener = net.createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await promisify(listener.close.bind(listener))();
+  const port = randomInt(MIN_PORT, MAX_PORT);
+  const listener = net.createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') {
+      return findFreePort();
+    }
+    throw error;
+  }
+  await once(listener.close(), 'close');
   return port;
 }
 
