@@ -37,7 +37,7 @@ function renderEvent({ event }) {
   const Icon = STATUS_ICONS[appointment.status] ?? (appointment.seriesId && Repeat);
 
   return (
-    <div className={classes.eventContent}>
+    <div className={classes.eventContent} title={appointment.client.fullName}>
       <span className={classes.eventName}>{appointment.client.fullName}</span>
       <span className={classes.eventDetails} aria-hidden>
         {format(event.start, 'h:mm')}

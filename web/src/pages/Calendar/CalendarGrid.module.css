@@ -128,7 +128,7 @@ a.event:focus-visible {
 .eventContent {
   position: relative;
   display: grid;
-  grid-template: 'name icon' 'details details' / minmax(0, 1fr) auto;
+  grid-template: 'name name' 'details icon' / minmax(0, 1fr) auto;
   align-content: start;
   align-items: center;
   height: 100%;
@@ -156,6 +156,30 @@ a.event:focus-visible {
 
 .eventIcon {
   grid-area: icon;
+}
+
+.event:global(.fc-timegrid-event) {
+  container-type: size;
+}
+
+/* In a narrow column the whole name matters more than the type. */
+@container (width < 7.5rem) and (height >= 3.5rem) {
+  .eventContent {
+    padding-block: 0.25rem;
+    line-height: 1.3;
+  }
+
+  .eventName {
+    display: -webkit-box;
+    font-size: var(--mantine-font-size-xs);
+    white-space: normal;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
+
+  .eventType {
+    display: none;
+  }
 }
 
 :global(.fc-timegrid-event-short) .eventContent,
