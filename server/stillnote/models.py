@@ -5,6 +5,7 @@ from sqlmodel import SQLModel
 import stillnote.accounts.models
 import stillnote.appointments.models
 import stillnote.audit.models
+import stillnote.audit_log.models
 import stillnote.auth.models
 import stillnote.clients.models
 import stillnote.documents.models

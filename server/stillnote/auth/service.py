@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stillnote.audit.models import AuditAction
 from stillnote.audit.service import Actor, AuditEntry, commit_with_audit
+from stillnote.audit_log.devices import record_device
 from stillnote.auth.authenticator import CodeVerifier
 from stillnote.auth.caller import Caller, get_sign_in_session
 from stillnote.auth.lockout import fail_sign_in, get_user_for_update, require_unlocked
@@ -133,6 +134,7 @@ async def commit_new_session(
     user.locked_until = None
     await delete_expired_rows(database, SignInSession, user)
     database.add(session)
+    await record_device(database, session)
     audit_key = context.key_store.get_audit_key(user.practice_id)
     actor = Actor(user.practice_id, audit_key, user.id, session.device_id)
     entry = AuditEntry(AuditAction.SIGN_IN, "session", session.id)

@@ -43,6 +43,3 @@ class DocumentStorage:
             for field in get_chunk_fields(document.size_bytes).values():
                 ciphertext = Ciphertext(file.read(CHUNK_BYTES + OVERHEAD_BYTES))
                 yield cipher.decrypt(field, document.id, ciphertext)
-
-    def delete_content(self, storage_key: str) -> None:
-        (self.directory / storage_key).unlink(missing_ok=True)

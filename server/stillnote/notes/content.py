@@ -75,6 +75,8 @@ class Sections(ApiModel):
 class Draft(ApiModel):
     sections: Sections
     generation: Generation | None
+    # The model drafted the text for another note, whose generation does not apply to this one.
+    is_copy_of_model_draft: bool = False
 
 
 class ApprovedText(ApiModel):

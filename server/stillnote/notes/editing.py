@@ -49,11 +49,11 @@ async def save_sections(
     rules.require_writable(note, request.version)
     rules.require_stopped(note)
 
-    earlier_draft = repository.load_draft(caller.cipher, note)
-    generation = earlier_draft.generation if earlier_draft else None
-    repository.store_draft(
-        caller.cipher, note, Draft(sections=request.sections, generation=generation)
-    )
+    manual_draft = Draft(sections=request.sections, generation=None)
+    draft = repository.load_draft(caller.cipher, note) or manual_draft
+    draft.sections = request.sections
+    draft.is_copy_of_model_draft |= request.is_model_drafted
+    repository.store_draft(caller.cipher, note, draft)
     note.state = NoteState.DRAFTED
     return await writes.commit_edit(database, caller, note, request)
 

@@ -107,7 +107,7 @@ def mark_note_approved(
         appointment_type=cipher.decrypt(APPOINTMENT_TYPE, appointment.id, appointment.type),
         sections=draft.sections,
         risk_screen=risk_assessment,
-        is_model_drafted=draft.generation is not None,
+        is_model_drafted=draft.generation is not None or draft.is_copy_of_model_draft,
     )
     note.state = NoteState.APPROVED
     note.approved_text = cipher.encrypt(NOTE_APPROVED_TEXT, note.id, approved_text)

@@ -49,6 +49,10 @@ class RiskScreenRequest(VersionedRequest):
 
 class SectionsRequest(VersionedRequest):
     sections: Sections
+    is_model_drafted: bool = Field(
+        default=False,
+        description="True marks text copied from another note's draft. False clears no mark.",
+    )
 
 
 class ApprovalRequest(VersionedRequest, BiometricSignature):

@@ -57,7 +57,6 @@ BOOKING = {
     "startsAt": "2040-03-05T09:00:00Z",
     "endsAt": "2040-03-05T09:50:00Z",
     "type": "Review",
-    "timeZone": "Australia/Sydney",
 }
 AUDIT_FILTER = {"userId": "$user_id", "clientId": "$client_id", "action": "view", **TIME_RANGE}
 IMPORT = Example(WEB, params={"options": "{}"}, content="$csv_file")
@@ -110,7 +109,9 @@ EXAMPLES = {
     "save_risk_screen": Example(
         PHONE, {**WRITE, "noteId": "$note_id", **dump_json(RISK_ASSESSMENT)}
     ),
-    "save_sections": Example(PHONE, {**WRITE, "sections": dump_json(SECTIONS)}),
+    "save_sections": Example(
+        PHONE, {**WRITE, "sections": dump_json(SECTIONS), "isModelDrafted": False}
+    ),
     "draft_note": Example(PHONE, WRITE),
     "approve_note": Example(PHONE, {**WRITE, **SIGNATURE}),
     "add_addendum": Example(

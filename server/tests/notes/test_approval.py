@@ -46,6 +46,16 @@ async def test_summary_says_whether_a_model_drafted_it(api, factory, write, expe
     assert response.json()["isModelDrafted"] is expected
 
 
+async def test_copied_model_draft_stays_marked_after_later_edits(api, factory):
+    note = await factory.create_note()
+    await api.save_sections(note, isModelDrafted=True)
+    await api.save_sections(await factory.reload(note), isModelDrafted=False)
+
+    response = await api.approve_note(await factory.reload(note))
+
+    assert response.json()["isModelDrafted"] is True
+
+
 async def test_retry_succeeds_with_one_audit_event(api, factory, note):
     first = await api.approve_note(note)
 
