@@ -24,6 +24,7 @@ from dev.server.settings import EMPTY_LOGIN, FULL_LOGIN
 from stillnote.appointments.models import AppointmentStatus
 from stillnote.audit.models import AuditAction
 from stillnote.audit.service import Actor, AuditEntry, append_audit_events
+from stillnote.audit_log.models import Device
 from stillnote.auth.models import User
 from stillnote.clients.models import CLIENT_FULL_NAME, Client
 from stillnote.context import ServerContext
@@ -109,7 +110,9 @@ async def seed_practice(
         await add_awaiting_notes(writer, user)
         await book_today(writer, user)
         approvals = await add_summaries(writer, user)
-        actor = Actor(practice.id, context.key_store.get_audit_key(practice.id), user.id, "seed")
+        device = Device(user_id=user.id, id="seed", name="Hannah’s iPhone")
+        database.add(device)
+        actor = Actor(practice.id, context.key_store.get_audit_key(practice.id), user.id, device.id)
         await append_audit_events(database, actor, approvals)
         return SeededPractice(user, colleague, writer.client_ids)
 

@@ -8,7 +8,7 @@ from stillnote.audit_log.schemas import AuditLogEvent
 # The byte-order mark makes Excel read the file as UTF-8.
 CSV_HEADER = (
     "\ufeffSequence,Time (UTC),Recorded (UTC),Person,Person ID,Action,Record,Record ID,"
-    "Client,Client ID,Device ID\r\n"
+    "Client,Client ID,Device,Device ID\r\n"
 )
 
 # A spreadsheet set to another separator starts a cell after a semicolon, a tab or a line break
@@ -35,6 +35,7 @@ def format_csv_events(events: Iterable[AuditLogEvent]) -> str:
             event.entity_id,
             escape_formulas(event.client_name or ""),
             event.client_id,
+            escape_formulas(event.device_name or ""),
             escape_formulas(event.device_id),
         )
         for event in events

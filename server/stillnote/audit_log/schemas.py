@@ -34,6 +34,7 @@ class AuditLogEvent(ApiModel):
     client_id: UUID | None
     client_name: str | None
     device_id: str
+    device_name: str | None
 
 
 class AuditLogPage(ApiModel):

@@ -9,6 +9,7 @@ from stillnote.accounts.members import get_member
 from stillnote.audit.models import AuditAction, AuditEvent
 from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.audit_log.csv_format import CSV_HEADER, format_csv_events
+from stillnote.audit_log.models import Device
 from stillnote.audit_log.schemas import AuditLogEvent, AuditLogFilter, AuditLogPage, AuditLogQuery
 from stillnote.auth.caller import Caller
 from stillnote.auth.models import User
@@ -80,8 +81,16 @@ async def load_page(
     # Subqueries rather than joins: PostgreSQL runs them only for the rows that it returns.
     user_name = select(User.display_name).where(User.id == AuditEvent.user_id)
     client_name = select(Client.full_name).where(Client.id == AuditEvent.client_id)
+    device_name = select(Device.name).where(
+        Device.user_id == AuditEvent.user_id, Device.id == AuditEvent.device_id
+    )
     rows = await database.exec(
-        select(AuditEvent, user_name.scalar_subquery(), client_name.scalar_subquery())
+        select(
+            AuditEvent,
+            user_name.scalar_subquery(),
+            client_name.scalar_subquery(),
+            device_name.scalar_subquery(),
+        )
         .where(*build_conditions(caller, event_filter, cursor))
         .order_by(col(AuditEvent.at).desc(), col(AuditEvent.sequence).desc())
         .limit(page_size + 1)
@@ -92,8 +101,9 @@ async def load_page(
             user_name=display_name,
             client_name=event.client_id
             and caller.cipher.decrypt_optional(CLIENT_FULL_NAME, event.client_id, full_name),
+            device_name=name,
         )
-        for event, display_name, full_name in rows
+        for event, display_name, full_name, name in rows
     ]
     next_cursor = events[page_size - 1].sequence if len(events) > page_size else None
     return AuditLogPage(events=events[:page_size], next_cursor=next_cursor)

@@ -10,6 +10,7 @@ from stillnote.audit.models import AuditAction
 from stillnote.audit.service import Actor, AuditEntry, commit_with_audit
 from stillnote.audit_log.csv_format import escape_formulas
 from stillnote.audit_log.service import EXPORT_BATCH_SIZE, PAGE_SIZE
+from tests.accounts.account_api import DEVICE, accept_invitation, get_token, invite_member
 from tests.responses import get_error
 
 NOON = datetime(2026, 5, 4, 12, tzinfo=UTC)
@@ -44,6 +45,15 @@ async def test_event_names_its_user_and_client(web, factory):
     [event] = (await get_page(web))["events"]
 
     assert (event["userName"], event["clientName"]) == ("Hannah Reid", "Marguerite Okafor")
+
+
+async def test_event_names_its_device_after_sign_out(web, anonymous):
+    await accept_invitation(anonymous, get_token((await invite_member(web)).json()))
+    await anonymous.post("/auth/logout")
+
+    [event] = (await get_page(web, action="signIn"))["events"]
+
+    assert event["deviceName"] == DEVICE["deviceName"]
 
 
 async def test_event_without_a_user_or_client_has_no_names(web, factory):
