@@ -1,17 +1,26 @@
-import os
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 from uuid import uuid4
 
 import psycopg
 from psycopg import sql
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
-DEFAULT_DATABASE_URL = "postgresql://localhost:5432/stillnote_dev"
+
+class DatabaseSettings(BaseSettings):
+    """DATABASE_URL from the environment, or else from the `.env` in the project's root."""
+
+    model_config = SettingsConfigDict(
+        env_file=Path(__file__).parents[2] / ".env", env_ignore_empty=True, extra="ignore"
+    )
+
+    database_url: str = "postgresql://localhost:5432/stillnote_dev"
 
 
 def build_database_url(database_name: str) -> str:
-    url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    url = make_url(DatabaseSettings().database_url)
     return url.set(drivername="postgresql", database=database_name).render_as_string(False)
 
 
