@@ -8,7 +8,6 @@ from pydantic import Field, model_validator
 from stillnote.appointments.models import AppointmentStatus
 from stillnote.clients.profile import ClientReference
 from stillnote.schemas import ApiModel, Name, Timestamp
-from stillnote.time_zones import TimeZoneName
 
 MIN_DURATION = timedelta(minutes=5)
 MAX_DURATION = timedelta(hours=8)
@@ -43,7 +42,6 @@ class AppointmentDetails(ApiModel):
     starts_at: Timestamp
     ends_at: Timestamp
     type: Name
-    time_zone: TimeZoneName = Field(description="The zone in which a series keeps its local time.")
 
     @model_validator(mode="after")
     def validate_duration(self) -> Self:

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import text
 from sqlmodel import col, select
@@ -31,6 +30,7 @@ from stillnote.clients.models import Client, ClientStatus
 from stillnote.clients.profile import decrypt_client_reference
 from stillnote.clients.service import get_client
 from stillnote.errors import ApiError, NotFoundError
+from stillnote.practices.local_time import load_time_zone
 
 DEFER_CONSTRAINT = text(f"SET CONSTRAINTS {DOUBLE_BOOKING_CONSTRAINT} DEFERRED")
 CHECK_CONSTRAINT = text(f"SET CONSTRAINTS {DOUBLE_BOOKING_CONSTRAINT} IMMEDIATE")
@@ -83,7 +83,7 @@ async def create_appointments(
             request.starts_at,
             recurrence.interval_weeks,
             recurrence.occurrence_count,
-            ZoneInfo(request.time_zone),
+            await load_time_zone(database, caller.practice_id),
         )
     periods = [(start, start + (request.ends_at - request.starts_at)) for start in starts]
     await require_no_clashes(
@@ -123,7 +123,7 @@ async def update_appointments(
     starts = move_series_starts(
         [appointment.starts_at for appointment in appointments],
         request.starts_at,
-        ZoneInfo(request.time_zone),
+        await load_time_zone(database, caller.practice_id),
     )
     if len(set(starts)) < len(starts):
         message = "Two appointments of the series are on one day and cannot share one time."

@@ -12,7 +12,6 @@ def build_details(counsellor_id, starts_at=TUESDAY, minutes=50, **fields):
         "startsAt": starts_at.isoformat(),
         "endsAt": (starts_at + timedelta(minutes=minutes)).isoformat(),
         "type": "Grief counselling",
-        "timeZone": SYDNEY.key,
     } | fields
 
 
