@@ -2,6 +2,7 @@ from collections.abc import Iterator, Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+import structlog
 from anyio import to_thread
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,11 +12,14 @@ from stillnote.auth.caller import Caller
 from stillnote.clients.service import get_client
 from stillnote.documents.models import Document
 from stillnote.documents.storage import DocumentStorage
-from stillnote.encryption.cipher import PracticeCipher
+from stillnote.encryption.cipher import DecryptionError, PracticeCipher
+from stillnote.errors import ApiError
 from stillnote.exports.archive import ArchiveEntry, stream_archive
 from stillnote.exports.record import load_record
 from stillnote.exports.record_pdf import render_record_pdf
 from stillnote.exports.schemas import ClientRecord, ExportFormat, ExportRequest
+
+logger = structlog.get_logger()
 
 
 async def export_record(
@@ -28,6 +32,11 @@ async def export_record(
     """Audit the export, and return its content as an iterator that blocks."""
     client = await get_client(database, caller, client_id)
     record, documents = await load_record(database, caller, client, request)
+    if request.format is ExportFormat.ZIP:
+        # Ending the transaction frees the connection while the documents are read.
+        await database.commit()
+        await to_thread.run_sync(_verify_documents, storage, caller.cipher, documents)
+
     entries = [AuditEntry(AuditAction.EXPORT, "client", client_id, client_id)]
     if request.includes_transcripts:
         entries.append(AuditEntry(AuditAction.EXPORT, "transcript", client_id, client_id))
@@ -41,6 +50,22 @@ async def export_record(
         _generate_entries(storage, caller.cipher, record, pdf, documents),
         record.exported_at.astimezone(ZoneInfo(record.time_zone)),
     )
+
+
+def _verify_documents(
+    storage: DocumentStorage, cipher: PracticeCipher, documents: Sequence[Document]
+) -> None:
+    """Read each document through, because a response that has started cannot report an error."""
+    for document in documents:
+        try:
+            for _chunk in storage.read_chunks(cipher, document):
+                pass
+        except (OSError, DecryptionError) as error:
+            logger.exception("document_unreadable", storage_key=document.storage_key)
+            message = f"The file of document {document.id} is missing or damaged."
+            raise ApiError(
+                500, "document_unreadable", message, {"documentId": document.id}
+            ) from error
 
 
 def _generate_entries(

@@ -10,6 +10,7 @@ from stillnote.notes.models import NoteState
 from tests.exports.pdf_text import extract_pdf_text
 from tests.factories import LINES, PROFILE, SECTIONS
 from tests.intake.forms import ANSWERS, create_received_form
+from tests.responses import get_error
 
 UNQUOTED_LINE = LINES[0].text
 
@@ -155,12 +156,22 @@ async def test_archive_holds_each_document_at_its_listed_path(factory, client, e
     assert [archive.read(document["path"]) for document in documents] == contents
 
 
-async def test_missing_document_fails_the_download(context, factory, client, export):
+async def test_missing_document_is_named_before_the_download(context, factory, client, export):
     document = await factory.create_document(client)
     (context.document_storage.directory / document.storage_key).unlink()
 
-    with pytest.raises(FileNotFoundError):
-        await export(format="zip")
+    response = await export(format="zip")
+
+    assert get_error(response) == (500, "document_unreadable")
+    assert response.json()["details"] == {"documentId": str(document.id)}
+
+
+async def test_truncated_document_is_refused_before_the_download(context, factory, client, export):
+    document = await factory.create_document(client)
+    path = context.document_storage.directory / document.storage_key
+    path.write_bytes(path.read_bytes()[:-1])
+
+    assert get_error(await export(format="zip")) == (500, "document_unreadable")
 
 
 async def test_file_name_holds_no_client_name(export):
