@@ -1,9 +1,11 @@
+import re
+import unicodedata
 from datetime import date, timedelta
 from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 
 from stillnote.clients.models import ClientStatus, ConsentKind
 from stillnote.clients.profile import ClientProfile
@@ -14,6 +16,13 @@ from stillnote.schemas import ApiModel, Name, SafeText
 EARLIEST_DATE = date(1900, 1, 1)
 LATEST_DATE = date(2199, 12, 31)
 MIN_PHONE_DIGIT_COUNT = 6
+# Contacts apps and spreadsheets add these to copied text. The joiners, which scripts need, stay.
+INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]")
+
+
+def normalize_line(text: str) -> str:
+    """Compose accents, remove invisible characters and collapse whitespace."""
+    return " ".join(INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text)).split())
 
 
 def validate_date_of_birth(value: date) -> date:
@@ -42,16 +51,24 @@ def limit_length(max_length: int) -> StringConstraints:
 
 CalendarDate = Annotated[date, Field(ge=EARLIEST_DATE, le=LATEST_DATE)]
 DateOfBirth = Annotated[date, AfterValidator(validate_date_of_birth)]
-Pronouns = Annotated[str, limit_length(50), SafeText]
-EmergencyContact = Annotated[str, limit_length(500), SafeText]
-OptionalEmail = Annotated[str, limit_length(254), SafeText, AfterValidator(validate_optional_email)]
-OptionalPhone = Annotated[str, limit_length(50), SafeText, AfterValidator(validate_optional_phone)]
+SingleLine = BeforeValidator(
+    lambda value: normalize_line(value) if isinstance(value, str) else value
+)
+FullName = Annotated[Name, SingleLine]
+Pronouns = Annotated[str, limit_length(50), SafeText, SingleLine]
+EmergencyContact = Annotated[str, limit_length(500), SafeText, SingleLine]
+OptionalEmail = Annotated[
+    str, limit_length(254), SafeText, SingleLine, AfterValidator(validate_optional_email)
+]
+OptionalPhone = Annotated[
+    str, limit_length(50), SafeText, SingleLine, AfterValidator(validate_optional_phone)
+]
 
 
 class ClientDetails(ClientProfile):
     """The rules for a profile, whether it comes from staff, an intake form or an import."""
 
-    full_name: Name
+    full_name: FullName
     date_of_birth: DateOfBirth | None = None
     pronouns: Pronouns = ""
     emergency_contact: EmergencyContact = ""
@@ -62,7 +79,7 @@ class ClientDetails(ClientProfile):
 class ClientUpdate(ClientDetails):
     """An omitted field keeps its stored value, not the default shown here."""
 
-    full_name: Name = ""
+    full_name: FullName = ""
     status: ClientStatus = ClientStatus.ACTIVE
 
 

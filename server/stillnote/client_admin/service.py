@@ -9,8 +9,8 @@ from stillnote.auth.caller import Caller
 from stillnote.client_admin.consents import add_consent, revoke_valid_consents
 from stillnote.client_admin.schemas import ClientDetails, ClientUpdate, ConsentGrant, SummaryPage
 from stillnote.clients.models import Client, Consent, ConsentKind
-from stillnote.clients.profile import decrypt_client_reference, decrypt_profile, encrypt_profile
-from stillnote.clients.service import get_client
+from stillnote.clients.profile import decrypt_profile, encrypt_profile
+from stillnote.clients.service import get_client_reference
 from stillnote.clock import get_current_time
 from stillnote.errors import ApiError, NotFoundError
 from stillnote.notes.summaries import list_summaries
@@ -76,10 +76,7 @@ async def revoke_consent(
 async def read_summary_page(
     database: AsyncSession, caller: Caller, client_id: UUID, offset: int
 ) -> SummaryPage:
-    client = await get_client(database, caller, client_id)
-    reference = decrypt_client_reference(
-        caller.cipher, client.id, client.full_name, client.pronouns
-    )
+    reference = await get_client_reference(database, caller, client_id)
     summaries = await list_summaries(
         database, caller.cipher, reference, limit=SUMMARY_PAGE_SIZE + 1, offset=offset
     )

@@ -1,13 +1,12 @@
 """Turn one CSV row into a client, with messages in the words that the preview shows."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from datetime import date
 
 from pydantic import ValidationError
 
-from stillnote.client_admin.schemas import ClientDetails
+from stillnote.client_admin.schemas import ClientDetails, normalize_line
 from stillnote.clients.models import ClientStatus
 from stillnote.imports.columns import NAME_PARTS, ColumnMapping, ImportField
 from stillnote.imports.dates import DateOrder, is_ambiguous_date, parse_birth_date
@@ -24,7 +23,6 @@ STATUSES = {
     **dict.fromkeys(("closed", "inactive", "archived", "discharged"), ClientStatus.CLOSED),
 }
 
-INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 # The two ways to keep a spreadsheet from reading text as a number: ="0491" and '0491.
 TEXT_GUARD = re.compile(r"""^="(.*)"$|^'(?=[\d+])""")
 # A report's total, a comment, an email address, a control character or a failed decoding.
@@ -51,8 +49,7 @@ def get_cell(row: Row, mapping: ColumnMapping, field: ImportField) -> str:
     index = mapping.get(field)
     if index is None or index >= len(row.cells):
         return ""
-    text = INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", row.cells[index]))
-    text = TEXT_GUARD.sub(r"\1", " ".join(text.split()))
+    text = TEXT_GUARD.sub(r"\1", normalize_line(row.cells[index]))
     markers = EMPTY_NAME_MARKERS if field in NAME_FIELDS else EMPTY_MARKERS
     return "" if text.lower() in markers else text
 

@@ -1,10 +1,10 @@
-from datetime import date
 from enum import StrEnum
 from typing import Annotated
 
 from pydantic import Field
 
 from stillnote.clients.models import ClientStatus
+from stillnote.clients.profile import ClientProfile
 from stillnote.imports.columns import ColumnMapping, ImportField
 from stillnote.imports.dates import DateOrder
 from stillnote.schemas import ApiModel, NonNegativeInteger
@@ -26,16 +26,10 @@ class RowOutcome(StrEnum):
     PROBLEM = "problem"
 
 
-class ImportRow(ApiModel):
+class ImportRow(ClientProfile):
     number: int
     outcome: RowOutcome
     messages: list[str] = Field(description="Why the row is left out, or what to check in it.")
-    full_name: str
-    date_of_birth: date | None
-    pronouns: str
-    emergency_contact: str
-    email: str
-    phone: str
     status: ClientStatus
 
 

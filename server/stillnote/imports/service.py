@@ -1,17 +1,17 @@
-from typing import Any
+from typing import Any, cast
 from uuid import uuid4
 
 from anyio import to_thread
-from sqlalchemy import insert
+from psycopg import AsyncConnection, sql
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from stillnote.audit.models import AuditAction
-from stillnote.audit.service import AuditEntry, commit_with_audit
+from stillnote.audit.service import AuditEntry, append_audit_events, commit_with_audit
 from stillnote.auth.caller import Caller
 from stillnote.client_admin.service import create_client_edit_entry
 from stillnote.clients.models import CLIENT_DATE_OF_BIRTH, CLIENT_FULL_NAME, Client
-from stillnote.clients.profile import ClientProfile, encrypt_profile
+from stillnote.clients.profile import encrypt_profile
 from stillnote.clock import get_current_time
 from stillnote.errors import ApiError
 from stillnote.imports.columns import has_name_column
@@ -24,6 +24,9 @@ from stillnote.imports.schemas import (
     RowOutcome,
 )
 from stillnote.practices.models import Practice
+
+# The server answers other requests between batches.
+BATCH_SIZE = 250
 
 
 async def preview_import(
@@ -51,10 +54,14 @@ async def import_clients(
 
     ready_rows = [row for row in preview.rows if row.outcome is RowOutcome.READY]
     clients = await to_thread.run_sync(_encrypt_rows, caller, ready_rows)
-    if clients:
-        await (await database.connection()).execute(insert(Client), clients)
-    entries = [create_client_edit_entry(client["id"]) for client in clients]
-    await commit_with_audit(database, caller, *entries)
+    batches = [clients[start : start + BATCH_SIZE] for start in range(0, len(clients), BATCH_SIZE)]
+    for batch in batches:
+        await _copy_clients(database, batch)
+    # A separate loop, because the audit chain's lock has to be the last one taken.
+    for batch in batches:
+        entries = [create_client_edit_entry(client["id"]) for client in batch]
+        await append_audit_events(database, caller, entries)
+    await database.commit()
     return ImportResult(imported_count=len(clients), skipped_count=len(preview.rows) - len(clients))
 
 
@@ -84,9 +91,20 @@ def _encrypt_rows(caller: Caller, rows: list[ImportRow]) -> list[dict[str, Any]]
             {
                 "id": client_id,
                 "practice_id": caller.practice_id,
-                "status": row.status,
+                "status": row.status.value,
                 "created_at": created_at,
-                **encrypt_profile(caller.cipher, client_id, ClientProfile.model_validate(row)),
+                **encrypt_profile(caller.cipher, client_id, row),
             }
         )
     return clients
+
+
+async def _copy_clients(database: AsyncSession, clients: list[dict[str, Any]]) -> None:
+    """Insert with COPY, which takes a fraction of the CPU time of one INSERT a row."""
+    pooled_connection = await (await database.connection()).get_raw_connection()
+    connection = cast(AsyncConnection, pooled_connection.driver_connection)
+    columns = sql.SQL(", ").join(map(sql.Identifier, clients[0]))
+    statement = sql.SQL("COPY clients ({}) FROM STDIN").format(columns)
+    async with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for client in clients:
+            await copy.write_row(list(client.values()))

@@ -5,14 +5,16 @@ from typing import Annotated
 
 from stillnote.client_admin.schemas import (
     DateOfBirth,
+    FullName,
     OptionalEmail,
     OptionalPhone,
     Pronouns,
+    SingleLine,
     limit_length,
 )
 from stillnote.clients.models import ConsentKind
 from stillnote.clients.profile import ClientProfile
-from stillnote.schemas import ApiModel, Name, SafeText, ShortText
+from stillnote.schemas import ApiModel, SafeText, ShortText
 
 
 class ConsentStatement(ApiModel):
@@ -71,13 +73,13 @@ class ConsentAnswers(ApiModel):
 
 
 class IntakeAnswers(ApiModel):
-    full_name: Name
+    full_name: FullName
     date_of_birth: DateOfBirth | None = None
     pronouns: Pronouns = ""
     phone: OptionalPhone = ""
     email: OptionalEmail = ""
-    emergency_name: ShortText = ""
-    emergency_relationship: Annotated[str, limit_length(100), SafeText] = ""
+    emergency_name: Annotated[ShortText, SingleLine] = ""
+    emergency_relationship: Annotated[str, limit_length(100), SafeText, SingleLine] = ""
     emergency_phone: OptionalPhone = ""
     reason: Annotated[str, limit_length(5000), SafeText] = ""
     consents: ConsentAnswers

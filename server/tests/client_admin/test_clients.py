@@ -30,6 +30,20 @@ async def test_name_is_enough_to_create_an_active_client_without_consents(web):
     assert (client["status"], client["consents"]) == ("active", [])
 
 
+@pytest.mark.parametrize(
+    ("field", "pasted_text"),
+    [
+        ("fullName", "Nguye\u0302\u0303n  Thị\tHương\u200b"),
+        ("phone", "\u202a0491\u00a0570\u00a0006\u202c"),
+        ("email", "\ufeffhuong@example.com "),
+    ],
+)
+async def test_pasted_text_is_normalized(web, field, pasted_text):
+    response = await web.post("/clients", json=DETAILS | {field: pasted_text})
+
+    assert (await read_client(web, response.json()["id"]))[field] == DETAILS[field]
+
+
 async def test_creation_is_audited(web, factory):
     response = await web.post("/clients", json=DETAILS)
 
@@ -41,6 +55,7 @@ async def test_creation_is_audited(web, factory):
     ("field", "value"),
     [
         ("fullName", "  "),
+        ("fullName", "\u200b"),
         ("fullName", None),
         ("fullName", "x" * 201),
         ("dateOfBirth", "2999-01-01"),

@@ -3,6 +3,9 @@ import json
 
 import pytest
 
+from stillnote.audit.verification import find_first_broken_event
+from stillnote.imports.service import BATCH_SIZE
+
 CSV = """First name,Last name,DOB,Pronouns,Email,Mobile,Next of kin,Next of kin phone,Status
 Siobhán,O’Neill,25/12/1990,she/her,siobhan@example.com,0491 570 006,Niamh,0491 570 156,Archived
 Tom,Nguyen,09/03/1984,,,,,,
@@ -94,3 +97,14 @@ async def test_import_needs_a_name_column(web):
 )
 async def test_option_that_does_not_fit_the_file_is_refused(web, options):
     assert (await post_csv(web, CSV, **options)).json()["code"] == "invalid_request"
+
+
+async def test_import_of_several_batches_keeps_the_audit_chain_valid(web, factory, database):
+    row_count = 2 * BATCH_SIZE + 1
+    rows = "".join(f"Client {index},active\n" for index in range(row_count))
+    audit_key = factory.context.key_store.get_audit_key(factory.practice.id)
+
+    await post_csv(web, f"Name,Status\n{rows}")
+
+    assert len(await factory.list_audit_events(action="edit")) == row_count
+    assert await find_first_broken_event(database, factory.practice.id, audit_key) is None
