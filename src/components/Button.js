@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useSinglePress } from '../context/DoubleTapContext';
 import { useTheme } from '../context/ThemeContext';
 import { RADIUS, SIZES, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -24,11 +25,12 @@ export function Button({
   style,
 }) {
   const { colors } = useTheme();
+  const handlePress = useSinglePress(onPress);
   const colorNames = VARIANT_COLORS[variant];
   const labelColor = colors[colorNames.label];
   return (
     <Touchable
-      onPress={onPress}
+      onPress={handlePress}
       disabled={isDisabled || isLoading}
       aria-label={accessibilityLabel}
       aria-busy={isLoading}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useSinglePress } from '../context/DoubleTapContext';
 import { useTheme } from '../context/ThemeContext';
 import { SIZES } from '../theme/tokens';
 import { Text } from './Text';
@@ -15,9 +16,10 @@ export function TextButton({
   style,
 }) {
   const { colors } = useTheme();
+  const handlePress = useSinglePress(onPress);
   return (
     <Touchable
-      onPress={onPress}
+      onPress={handlePress}
       disabled={isDisabled}
       aria-label={accessibilityLabel}
       style={[styles.button, isDisabled && styles.disabled, style]}

@@ -2,6 +2,7 @@ import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { DialogProvider } from '../context/DialogContext';
+import { DoubleTapProvider } from '../context/DoubleTapContext';
 import { ThemeProvider, useTheme } from '../context/ThemeContext';
 import { ToastProvider } from '../context/ToastContext';
 import { EnrolmentScreen } from '../screens/Auth/EnrolmentScreen';
@@ -59,7 +60,9 @@ export function AppShell() {
       <ThemedStatusBar />
       <CrisisProvider>
         <PrivacyCover>
-          <Content />
+          <DoubleTapProvider>
+            <Content />
+          </DoubleTapProvider>
         </PrivacyCover>
       </CrisisProvider>
     </ThemeProvider>
