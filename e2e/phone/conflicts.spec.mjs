@@ -133,6 +133,18 @@ test('an edit to a note discarded elsewhere becomes a new note', async ({ phone,
     .toMatchObject({ lines, sections: { plan: LOCAL_PLAN } });
 });
 
+test('a model draft kept as a new note is still recorded as one', async ({ phone, otherPhone }) => {
+  await editDraft(phone);
+  await otherPhone.discardNote(DRAFTED_CLIENT);
+  await reconnectAndOpenConflict(phone, DRAFTED_CLIENT);
+  await phone.tapButton('Keep as a new note');
+
+  await approveSummary(phone);
+
+  const { summary } = await otherPhone.fetchNote(DRAFTED_CLIENT);
+  expect(summary.isModelDrafted).toBe(true);
+});
+
 for (const [change, assignment] of [
   ['moved', "starts_at = starts_at - interval '400 days', ends_at = ends_at - interval '400 days'"],
   ['cancelled', "status = 'cancelled'"],

@@ -94,6 +94,8 @@ export function submitWrite(apiClient, note, transcript) {
         requestId,
         version,
         sections: changes.sections,
+        // A note copied to a new id has a model draft that the server has no record of.
+        isModelDrafted: note.generation !== null,
       });
     case 'discard':
       return submitDiscard(apiClient, id, {
