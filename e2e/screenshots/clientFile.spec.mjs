@@ -34,6 +34,20 @@ test('clients', async ({ phone }) => {
   await captureWhenShown(phone, 'No matching clients', 'clients-no-match');
 });
 
+test('clients that are loading, failed and offline', async ({ page, phone }) => {
+  const abortRequests = await holdRequests(page, '/clients');
+  await phone.signIn();
+  await phone.tapTab('Clients');
+  await capturePhoneState(page, 'clients-loading');
+
+  await abortRequests();
+  await captureWhenShown(phone, 'isn’t saved on this phone', 'clients-offline');
+
+  await failRequests(page, '/clients');
+  await phone.tapButton('Retry');
+  await captureWhenShown(phone, 'didn’t load', 'clients-failed');
+});
+
 test('full file', async ({ phone }) => {
   await phone.signIn();
   await openClientFile(phone, 'Maya Okafor');
@@ -101,6 +115,10 @@ test('file that was never cached', async ({ page, phone }) => {
 
   await abortRequests();
   await captureWhenShown(phone, 'isn’t saved on this phone', 'client-never-cached');
+
+  await failRequests(page, '/clients/[^/]+');
+  await phone.tapButton('Retry');
+  await captureWhenShown(phone, 'This file didn’t load', 'client-failed');
 });
 
 test('documents', async ({ page, phone }) => {
@@ -129,4 +147,12 @@ test('documents', async ({ page, phone }) => {
   await failRequests(page, '/documents/[^/]+/content');
   await phone.tapButton(/^GP referral/);
   await captureWhenShown(phone, 'This document didn’t open', 'document-failed');
+
+  await phone.control('setConnected', false);
+  await captureWhenShown(phone, 'Documents need a connection', 'document-offline');
+
+  await phone.control('setConnected', true);
+  await holdRequests(page, '/documents/[^/]+/content');
+  await phone.tapButton('Retry');
+  await capturePhoneState(page, 'document-loading');
 });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  // The badge wraps below the text when less than flexBasis remains beside it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // The badge moves below the text instead of making the text wrap.
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
   badge: { maxWidth: '100%' },
 });

@@ -76,16 +76,17 @@ export function CrisisSheet({ onClose }) {
       >
         <View style={styles.heading}>
           <Text variant="heading">Crisis lines</Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
-            Tap to call. 000 may work without your carrier’s signal.
-          </Text>
+          {undialledNumber ? (
+            <Banner
+              icon={PhoneOff}
+              message={`This device can’t make calls. Dial ${undialledNumber} from another phone.`}
+            />
+          ) : (
+            <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+              Tap to call. 000 may work without your carrier’s signal.
+            </Text>
+          )}
         </View>
-        {undialledNumber && (
-          <Banner
-            icon={PhoneOff}
-            message={`This device can’t make calls. Dial ${undialledNumber} from another phone.`}
-          />
-        )}
         <ScrollView contentContainerStyle={styles.lines}>
           {emergencyLine && <CrisisLineRow line={emergencyLine} isEmergency onCall={callLine} />}
           <ListCard>

@@ -52,7 +52,7 @@ function Sources({ note, sectionKey }) {
       }
     >
       <Text variant="secondary">
-        Each sentence came from the highlighted lines. The lines around them help you tell who was
+        Each sentence cites the highlighted lines. The lines around them help you tell who was
         speaking.
       </Text>
       {getDraftedSentences(note.generation, sectionKey).map((sentence, index) => (

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  time: { minWidth: 40, lineHeight: 22, fontVariant: ['tabular-nums'] },
+  time: { minWidth: 44, lineHeight: 22, fontVariant: ['tabular-nums'] },
   content: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   interruption: { lineHeight: 22 },
 });
