@@ -1,27 +1,38 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { useServices } from '../context/ServicesContext';
+import { selectAppState } from '../store/lock/lockSlice';
 
 const POLL_INTERVAL_MS = 2000;
+const PROGRESS_TIMEOUT_MS = 30000;
 
-/** The state of the on-device speech model. `availability` is null until known. */
+/**
+ * The state of the on-device speech model. `availability` is null until known.
+ * Android may never report the end of a download, so the recognizer is polled during one.
+ */
 export function useSpeechModel() {
   const { recognizer } = useServices();
-  const [availability, setAvailability] = useState(null);
+  const appState = useSelector(selectAppState);
+  const [reportedAvailability, setReportedAvailability] = useState(null);
   const [progress, setProgress] = useState(null);
   const [isRequestPending, setIsRequestPending] = useState(false);
   const [hasDownloadFailed, setHasDownloadFailed] = useState(false);
+  const isRequestUnreported = isRequestPending && reportedAvailability === 'modelRequired';
+  const availability = isRequestUnreported ? 'downloading' : reportedAvailability;
 
   const refreshAvailability = useCallback(async () => {
-    setAvailability(await recognizer.getAvailability().catch(() => 'unsupportedSystem'));
+    setReportedAvailability(await recognizer.getAvailability().catch(() => 'unsupportedSystem'));
   }, [recognizer]);
 
-  useEffect(() => {
-    refreshAvailability();
-    return recognizer.onDownloadProgress(setProgress);
-  }, [recognizer, refreshAvailability]);
+  useEffect(() => recognizer.onDownloadProgress(setProgress), [recognizer]);
 
-  // Android 13 schedules the download and never reports that it has finished.
+  useEffect(() => {
+    if (appState === 'active') {
+      refreshAvailability();
+    }
+  }, [appState, refreshAvailability]);
+
   useEffect(() => {
     if (availability !== 'downloading') {
       return undefined;
@@ -30,7 +41,19 @@ export function useSpeechModel() {
     return () => clearInterval(timer);
   }, [availability, refreshAvailability]);
 
-  async function download() {
+  // `progress` is a dependency so that each progress event restarts the timeout.
+  useEffect(() => {
+    if (!isRequestUnreported) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      setIsRequestPending(false);
+      setHasDownloadFailed(true);
+    }, PROGRESS_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isRequestUnreported, progress]);
+
+  async function downloadModel() {
     setHasDownloadFailed(false);
     setProgress(null);
     setIsRequestPending(true);
@@ -39,10 +62,5 @@ export function useSpeechModel() {
     setIsRequestPending(false);
   }
 
-  return {
-    availability: isRequestPending ? 'downloading' : availability,
-    progress,
-    hasDownloadFailed,
-    download,
-  };
+  return { availability, progress, hasDownloadFailed, downloadModel };
 }

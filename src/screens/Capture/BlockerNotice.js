@@ -21,7 +21,7 @@ export function BlockerNotice({ readiness, client }) {
       icon: Settings,
       onPress: () => permissions.openSettings(),
     },
-    modelRequired: { label: 'Download', icon: Download, onPress: speechModel.download },
+    modelRequired: { label: 'Download', icon: Download, onPress: speechModel.downloadModel },
   }[blocker];
 
   return (

@@ -83,6 +83,32 @@ test('a failed download says so and can be repeated', async () => {
   expect(screen.getByRole('button', { name: 'Download speech model' })).toBeEnabled();
 });
 
+describe('a download that the recognizer never completes', () => {
+  async function startEndlessDownload() {
+    const app = await renderWithSpeech('modelRequired');
+    app.services.recognizer.downloadModel = () => new Promise(() => {});
+    await pressButton('Download speech model');
+    return app;
+  }
+
+  test('ends when the model is found to be ready', async () => {
+    const { controls } = await startEndlessDownload();
+
+    controls.setSpeechAvailability('ready');
+    await actAndSettle(() => jest.advanceTimersByTime(2000));
+
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
+  });
+
+  test('can be repeated after 30 seconds without progress', async () => {
+    await startEndlessDownload();
+
+    await actAndSettle(() => jest.advanceTimersByTime(30000));
+
+    expect(screen.getByRole('button', { name: 'Download speech model' })).toBeEnabled();
+  });
+});
+
 test('a phone without on-device speech is told to type notes', async () => {
   await renderWithSpeech('unsupportedSystem');
 

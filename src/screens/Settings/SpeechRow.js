@@ -34,7 +34,7 @@ const SPEECH_STATES = {
 };
 
 export function SpeechRow() {
-  const { availability, progress, hasDownloadFailed, download } = useSpeechModel();
+  const { availability, progress, hasDownloadFailed, downloadModel } = useSpeechModel();
   const { subtitle, badge } = SPEECH_STATES[availability ?? 'checking'];
   return (
     <>
@@ -53,7 +53,7 @@ export function SpeechRow() {
             label="Download speech model"
             icon={Download}
             variant="tonal"
-            onPress={download}
+            onPress={downloadModel}
           />
         </View>
       )}
