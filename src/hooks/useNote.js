@@ -9,7 +9,7 @@ import { noteLeft, noteOpened } from '../store/notes/slice';
  * Returns the note, and loads it if the phone lacks it. While the component is mounted, no
  * refetch replaces the note's text. On unmount its pending writes are sent.
  *
- * `closedNote` is `{state}` once the note is approved or discarded.
+ * `closedState` is 'approved' or 'discarded' once the note is closed, and otherwise null.
  */
 export function useNote(noteId) {
   const dispatch = useDispatch();
@@ -44,7 +44,7 @@ export function useNote(noteId) {
 
   return {
     note,
-    closedNote: closedState && { state: closedState },
+    closedState,
     error: isMissing ? error : null,
     reload,
   };

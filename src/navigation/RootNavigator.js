@@ -4,10 +4,17 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../context/ThemeContext';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { ClientFileScreen } from '../screens/ClientFile/ClientFileScreen';
 import { ConflictScreen } from '../screens/Conflict/ConflictScreen';
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
-import { SESSION_ROUTES } from '../screens/sessionRoutes';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SourcesScreen } from '../screens/Review/SourcesScreen';
+import { QuotesScreen } from '../screens/Risk/QuotesScreen';
+import { RiskScreen } from '../screens/Risk/RiskScreen';
+import { AddendumScreen } from '../screens/Summary/AddendumScreen';
+import { SummaryScreen } from '../screens/Summary/SummaryScreen';
+import { TranscriptScreen } from '../screens/Transcript/TranscriptScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -17,7 +24,14 @@ const ROUTES = [
   { name: 'ClientFile', component: ClientFileScreen },
   { name: 'Document', component: DocumentScreen },
   { name: 'Conflict', component: ConflictScreen },
-  ...SESSION_ROUTES,
+  { name: 'Capture', component: CaptureScreen },
+  { name: 'Risk', component: RiskScreen },
+  { name: 'Quotes', component: QuotesScreen },
+  { name: 'Review', component: ReviewScreen },
+  { name: 'Sources', component: SourcesScreen },
+  { name: 'Transcript', component: TranscriptScreen },
+  { name: 'Summary', component: SummaryScreen },
+  { name: 'Addendum', component: AddendumScreen },
 ];
 
 function useNavigationTheme() {

@@ -10,7 +10,7 @@ import { crisisReducer } from './crisisSlice';
 import { lockReducer } from './lock/lockSlice';
 import { notesReducer } from './notes/slice';
 import { preferencesReducer } from './preferencesSlice';
-import { recordingReducer } from './recording';
+import { recordingReducer } from './recordingSlice';
 
 // With its default timeout, redux-persist replaces slowly read state with empty state.
 const NO_TIMEOUT = { timeout: 0 };

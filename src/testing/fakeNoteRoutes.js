@@ -8,7 +8,7 @@ import { createHttpError } from './httpError';
 
 const MODEL_SECTION_KEYS = ['presentingConcerns', 'sessionContent', 'interventions', 'plan'];
 
-function check(condition, status, code, details) {
+function rejectUnless(condition, status, code, details) {
   if (!condition) {
     throw createHttpError(status, code, details);
   }
@@ -17,7 +17,7 @@ function check(condition, status, code, details) {
 /** A note without `authorId` belongs to whoever is signed in. */
 function findNote({ data, user }, noteId) {
   const note = data.notes.find(({ id }) => id === noteId);
-  check(
+  rejectUnless(
     note?.state === 'approved' || (note && (note.authorId ?? user.id) === user.id),
     404,
     'not_found',
@@ -27,8 +27,8 @@ function findNote({ data, user }, noteId) {
 
 function findWritableNote(request, noteId) {
   const note = findNote(request, noteId);
-  check(!isClosed(note), 409, `note_${note.state}`);
-  check(note.version === request.body.version, 409, 'version_conflict');
+  rejectUnless(!isClosed(note), 409, `note_${note.state}`);
+  rejectUnless(note.version === request.body.version, 409, 'version_conflict');
   return note;
 }
 
@@ -39,7 +39,7 @@ function hasConsent(data, appointment, kind, time) {
 
 function createNote({ data, user, body }, id) {
   const appointment = data.appointments.find(other => other.id === body.appointmentId);
-  check(appointment, 404, 'not_found');
+  rejectUnless(appointment, 404, 'not_found');
   return {
     id,
     authorId: user.id,
@@ -69,18 +69,22 @@ function saveLines(request) {
     other =>
       other !== note && other.appointment.id === body.appointmentId && other.state !== 'discarded',
   );
-  check(!otherNote, 409, 'note_exists', { noteId: otherNote?.id, state: otherNote?.state });
-  check(body.version === note.version, 409, 'version_conflict');
-  check(body.firstLineIndex === note.lines.length, 409, 'version_conflict');
+  rejectUnless(!otherNote, 409, 'note_exists', { noteId: otherNote?.id, state: otherNote?.state });
+  rejectUnless(body.version === note.version, 409, 'version_conflict');
+  rejectUnless(body.firstLineIndex === note.lines.length, 409, 'version_conflict');
   const isTypedOnly = body.lines.every(line => line.inputType === 'typed');
   const isStopped = note.state !== 'recording';
-  check(!isStopped || (isTypedOnly && body.state === 'transcribed'), 409, 'invalid_state');
+  rejectUnless(!isStopped || (isTypedOnly && body.state === 'transcribed'), 409, 'invalid_state');
 
   const recordingStartedAt = note.recordingStartedAt ?? body.recordingStartedAt;
   if (body.lines.some(line => line.inputType === 'speech')) {
-    check(recordingStartedAt, 422, 'invalid_request');
+    rejectUnless(recordingStartedAt, 422, 'invalid_request');
     const time = Date.parse(recordingStartedAt);
-    check(hasConsent(data, note.appointment, 'recording', time), 409, 'recording_consent_required');
+    rejectUnless(
+      hasConsent(data, note.appointment, 'recording', time),
+      409,
+      'recording_consent_required',
+    );
   }
 
   if (isNew) {
@@ -97,11 +101,11 @@ function saveLines(request) {
 function saveRiskScreen(request) {
   const { noteId, answers, rating, quotes } = request.body;
   const note = findWritableNote(request, noteId);
-  check(note.state !== 'recording', 409, 'invalid_state');
-  check(rating, 422, 'invalid_request');
-  check(!getRiskScreenProblem({ rating, quotes }), 422, 'quote_required');
+  rejectUnless(note.state !== 'recording', 409, 'invalid_state');
+  rejectUnless(rating, 422, 'invalid_request');
+  rejectUnless(!getRiskScreenProblem({ rating, quotes }), 422, 'quote_required');
   const labelledQuotes = quotes.map(quote => {
-    check(isQuoteVerbatim(quote, note.lines), 422, 'quote_not_verbatim');
+    rejectUnless(isQuoteVerbatim(quote, note.lines), 422, 'quote_not_verbatim');
     return { ...quote, inputType: note.lines[quote.lineIndex].inputType };
   });
   return changeNote(note, { riskScreen: { answers, rating, quotes: labelledQuotes } });
@@ -109,7 +113,7 @@ function saveRiskScreen(request) {
 
 function saveSections(request) {
   const note = findWritableNote(request, request.params.id);
-  check(note.state !== 'recording', 409, 'invalid_state');
+  rejectUnless(note.state !== 'recording', 409, 'invalid_state');
   return changeNote(note, { state: 'drafted', sections: request.body.sections });
 }
 
@@ -127,10 +131,10 @@ function generateDraft(lines) {
 
 function draftNote(request) {
   const note = findWritableNote(request, request.params.id);
-  check(note.riskScreen, 409, 'risk_screen_required');
+  rejectUnless(note.riskScreen, 409, 'risk_screen_required');
   const hasAiConsent = hasConsent(request.data, note.appointment, 'aiProcessing', Date.now());
-  check(hasAiConsent, 409, 'ai_consent_required');
-  check(hasEnoughWordsToDraft(note.lines), 422, 'transcript_too_short');
+  rejectUnless(hasAiConsent, 409, 'ai_consent_required');
+  rejectUnless(hasEnoughWordsToDraft(note.lines), 422, 'transcript_too_short');
   const generation = generateDraft(note.lines);
   const sections = { ...generation.sections, risk: note.sections?.risk ?? '' };
   changeNote(note, { state: 'drafted', sections, generation });
@@ -139,10 +143,10 @@ function draftNote(request) {
 
 function approveNote(request) {
   const note = findWritableNote(request, request.params.id);
-  check(note.state === 'drafted', 409, 'invalid_state');
-  check(note.riskScreen, 409, 'risk_screen_required');
-  check(!isSummaryEmpty(note.sections), 422, 'summary_empty');
-  check(request.body.signature, 403, 'signature_invalid');
+  rejectUnless(note.state === 'drafted', 409, 'invalid_state');
+  rejectUnless(note.riskScreen, 409, 'risk_screen_required');
+  rejectUnless(!isSummaryEmpty(note.sections), 422, 'summary_empty');
+  rejectUnless(request.body.signature, 403, 'signature_invalid');
   const summary = {
     id: note.id,
     client: note.appointment.client,
@@ -162,8 +166,8 @@ function approveNote(request) {
 function addAddendum(request) {
   const { body, user, params } = request;
   const { state, summary } = findNote(request, params.id);
-  check(state === 'approved', 409, 'invalid_state');
-  check(body.signature, 403, 'signature_invalid');
+  rejectUnless(state === 'approved', 409, 'invalid_state');
+  rejectUnless(body.signature, 403, 'signature_invalid');
   const addendum = {
     id: body.requestId,
     version: summary.addenda.length + 2,
@@ -181,7 +185,7 @@ function discardNote(request) {
     data.notes.push({ ...createNote(request, params.id), state: 'discarded' });
   }
   const note = findNote(request, params.id);
-  check(note.state !== 'approved', 409, 'note_approved');
+  rejectUnless(note.state !== 'approved', 409, 'note_approved');
   if (note.state !== 'discarded') {
     note.appointment.status = 'scheduled';
   }

@@ -234,7 +234,7 @@ export function createScheduleRunner() {
   }
 
   /** Ends the faults, and lets each user's phone send everything. */
-  async function recover() {
+  async function endFaults() {
     const refusalCodes = [];
     let pendingWriteCount = 0;
     await phone.setOnline(true);
@@ -259,7 +259,7 @@ export function createScheduleRunner() {
     for (const command of commands) {
       await runCommand(command);
     }
-    const recovery = await recover();
+    const recovery = await endFaults();
     const { hasWriteFailed } = device;
     return { ...recovery, histories, views, hasWriteFailed, server: phone.api.data };
   };

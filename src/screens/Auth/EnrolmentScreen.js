@@ -33,7 +33,7 @@ function useEnrolment() {
   const [promptStatus, setPromptStatus] = useState(null);
   const { submit, isSubmitting, error } = useSubmission();
 
-  function enrol() {
+  function enrolBiometrics() {
     setPromptStatus(null);
     submit(async () => {
       publicKeyRef.current ??= await biometrics.createKeyPair();
@@ -41,14 +41,14 @@ function useEnrolment() {
     });
   }
 
-  return { enrol, isSubmitting, error, promptMessage: PROMPT_MESSAGES[promptStatus] };
+  return { enrolBiometrics, isSubmitting, error, promptMessage: PROMPT_MESSAGES[promptStatus] };
 }
 
 export function EnrolmentScreen() {
   const dispatch = useDispatch();
   const { permissions } = useServices();
   const sensor = useBiometricSensor();
-  const { enrol, isSubmitting, error, promptMessage } = useEnrolment();
+  const { enrolBiometrics, isSubmitting, error, promptMessage } = useEnrolment();
 
   const returnToSignIn = () => dispatch(signOut());
   useHardwareBack(returnToSignIn);
@@ -83,7 +83,7 @@ export function EnrolmentScreen() {
           label={`Turn on ${sensor.name}`}
           icon={sensor.icon}
           isLoading={isSubmitting}
-          onPress={enrol}
+          onPress={enrolBiometrics}
         />
       }
     >

@@ -17,6 +17,7 @@ export function CaptureScreen({ route, navigation }) {
   const { appointment, note, recording, readiness, hasRecorded, isNoteFinished, typedText } =
     capture;
   const [chosenMode, setChosenMode] = useState(null);
+  const [isTranscriptHidden, setIsTranscriptHidden] = useState(false);
   const isAtLimit = recording.status === 'stopped' && recording.elapsedMs >= MAX_RECORDING_MS;
 
   useLeaveConfirmation(recording.status === 'listening');
@@ -48,7 +49,14 @@ export function CaptureScreen({ route, navigation }) {
   if (readiness.blocker && !hasRecorded) {
     return <BlockedView {...viewProps} />;
   }
-  return <RecordingView {...viewProps} isAtLimit={isAtLimit} />;
+  return (
+    <RecordingView
+      {...viewProps}
+      isAtLimit={isAtLimit}
+      isTranscriptHidden={isTranscriptHidden}
+      onToggleTranscript={() => setIsTranscriptHidden(!isTranscriptHidden)}
+    />
+  );
 }
 
 /** Keeps a stray back gesture from ending a recording unnoticed. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { selectIsRecordingActive } from '../../store/recording';
+import { selectIsRecordingActive } from '../../store/recordingSlice';
 import { buildClient, buildConsent, DAY_MS, getIsoTime } from '../../testing/factories';
 import { createFakeApi } from '../../testing/fakeApi';
 import { actAndSettle, renderApp } from '../../testing/renderApp';
@@ -60,7 +60,7 @@ describe('consent', () => {
 
   test('that cannot be checked blocks recording', async () => {
     const api = createFakeApi();
-    api.failNext('GET /clients/:id', { status: 500, code: 'internal_error' });
+    api.data.clients = [];
     const { setOnline } = await renderApp({ api });
     await setOnline(false);
 
@@ -157,6 +157,16 @@ describe('recording', () => {
 
     expect(screen.queryByText(LINE)).toBeNull();
     expect(controls.recognizer.isListening()).toBe(true);
+  });
+
+  test('a hidden transcript stays hidden after typing notes', async () => {
+    await startRecording({ lines: [LINE] });
+    await pressButton('Hide transcript');
+
+    await pressButton('Type notes');
+    await pressButton('Back to recording');
+
+    expect(screen.queryByText(LINE)).toBeNull();
   });
 
   test('a bookmarked line is offered in the quote picker', async () => {

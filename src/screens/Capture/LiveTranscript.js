@@ -1,6 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -21,8 +20,7 @@ function getPlaceholder({ isHidden, isEmpty, status }) {
     : null;
 }
 
-export function LiveTranscript({ note, lines, partial, status }) {
-  const [isHidden, setIsHidden] = useState(false);
+export function LiveTranscript({ note, lines, partial, status, isHidden, onToggleHidden }) {
   const placeholder = getPlaceholder({ isHidden, isEmpty: lines.length === 0 && !partial, status });
 
   return (
@@ -34,7 +32,7 @@ export function LiveTranscript({ note, lines, partial, status }) {
             label={isHidden ? 'Show' : 'Hide'}
             accessibilityLabel={isHidden ? 'Show transcript' : 'Hide transcript'}
             icon={isHidden ? Eye : EyeOff}
-            onPress={() => setIsHidden(!isHidden)}
+            onPress={onToggleHidden}
           />
         }
       />

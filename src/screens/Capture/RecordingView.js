@@ -20,7 +20,14 @@ import { LiveTranscript } from './LiveTranscript';
 import { getRecordingNotices } from './recordingNotices';
 import { TimerCard } from './TimerCard';
 
-export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
+export function RecordingView({
+  header,
+  capture,
+  isAtLimit,
+  isTranscriptHidden,
+  onToggleTranscript,
+  onChangeMode,
+}) {
   const navigation = useNavigation();
   const { appointment, note, lines, readiness, recording, hasRecorded } = capture;
   const confirmDiscard = useDiscardNote(note);
@@ -74,7 +81,7 @@ export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
           icon={Square}
           variant={isPaused && !isBlocked ? 'tonal' : 'filled'}
           isLoading={isStopping}
-          onPress={capture.finish}
+          onPress={capture.finishSession}
           style={styles.button}
         />
       </>
@@ -107,7 +114,14 @@ export function RecordingView({ header, capture, isAtLimit, onChangeMode }) {
       ))}
       {isBlocked && <BlockerNotice readiness={readiness} client={appointment.client} />}
       <TimerCard status={status} signal={recording.signal} elapsedMs={recording.elapsedMs} />
-      <LiveTranscript note={note} lines={lines} partial={recording.partial} status={status} />
+      <LiveTranscript
+        note={note}
+        lines={lines}
+        partial={recording.partial}
+        isHidden={isTranscriptHidden}
+        onToggleHidden={onToggleTranscript}
+        status={status}
+      />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function TypedNotesView({ header, capture, onChangeMode }) {
     <Screen
       header={header}
       footerAccessory={actions}
-      footer={<Button label="Continue" trailingIcon={ArrowRight} onPress={capture.finish} />}
+      footer={<Button label="Continue" trailingIcon={ArrowRight} onPress={capture.finishSession} />}
     >
       <StorageFailureBanner />
       <Card>

@@ -113,6 +113,6 @@ export function useCapture({ appointment, noteId: initialNoteId }) {
     hasRecorded: Boolean(note?.recordingStartedAt),
     startRecording,
     changeTypedText: text => dispatch(saveUnsentText({ noteId: ensureNote(), text })),
-    finish: () => (recording.status === 'ready' ? closeTranscript() : recording.stop()),
+    finishSession: () => (recording.status === 'ready' ? closeTranscript() : recording.stop()),
   };
 }

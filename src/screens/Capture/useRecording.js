@@ -6,15 +6,7 @@ import {
   createRecordingController,
   createRecordingState,
 } from '../../services/recording/recordingController';
-import { recordingStatusChanged } from '../../store/recording';
-
-const STORE_STATUSES = {
-  ready: 'idle',
-  listening: 'listening',
-  paused: 'paused',
-  stopping: 'paused',
-  stopped: 'paused',
-};
+import { recordingActivityChanged } from '../../store/recordingSlice';
 
 /** Connects a recording controller to the store for as long as the screen is mounted. */
 export function useRecording({ initialElapsedMs, isNoteFinished, onLine, onCheckpoint }) {
@@ -24,15 +16,15 @@ export function useRecording({ initialElapsedMs, isNoteFinished, onLine, onCheck
   const [liveState, setLiveState] = useState(null);
   const state = liveState ?? createRecordingState(initialElapsedMs);
 
-  // A deferred sign-out follows 'idle', so the transcript must be closed before it.
-  const storeStatus = isNoteFinished ? 'idle' : STORE_STATUSES[state.status];
+  // A deferred sign-out runs once this is false, so it stays true until the transcript is closed.
+  const isActive = state.status !== 'ready' && !isNoteFinished;
   useEffect(() => {
-    dispatch(recordingStatusChanged(storeStatus));
-  }, [dispatch, storeStatus]);
+    dispatch(recordingActivityChanged(isActive));
+  }, [dispatch, isActive]);
 
   useEffect(
     () => () => {
-      controllerRef.current?.dispose().then(() => dispatch(recordingStatusChanged('idle')));
+      controllerRef.current?.dispose().then(() => dispatch(recordingActivityChanged(false)));
     },
     [dispatch],
   );

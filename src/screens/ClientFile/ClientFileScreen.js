@@ -4,7 +4,6 @@ import FolderIcon from 'lucide-react-native/icons/folder';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
@@ -12,12 +11,12 @@ import { Header } from '../../components/Header';
 import { LastUpdatedBanner } from '../../components/LastUpdatedBanner';
 import { Screen } from '../../components/Screen';
 import { UncachedState } from '../../components/UncachedState';
+import { useAuditedView } from '../../hooks/useAuditedView';
 import { useCacheRequest } from '../../hooks/useCacheRequest';
 import { useNow } from '../../hooks/useNow';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { TAB_NAVIGATOR_PROPS } from '../../navigation/tabNavigatorProps';
 import { getClientFileKey, selectClientFile, selectClients } from '../../store/cache/cacheSlice';
-import { viewClientFile } from '../../store/cache/cacheThunks';
+import { refreshClientFile } from '../../store/cache/cacheThunks';
 import { getAge } from '../../utils/dates';
 import { formatCount } from '../../utils/plural';
 import { ConsentsTab } from './ConsentsTab';
@@ -46,8 +45,18 @@ export function ClientFileScreen({ navigation, route }) {
   const clientFile = useSelector(state => selectClientFile(state, clientId));
   const listedClient = useSelector(state => selectClients(state).find(({ id }) => id === clientId));
   const request = useCacheRequest(getClientFileKey(clientId));
-  const refresh = useCallback(() => dispatch(viewClientFile(clientId)), [dispatch, clientId]);
-  useRefreshOnFocus(refresh);
+
+  async function refreshFile() {
+    const { errorCode } = await dispatch(refreshClientFile(clientId));
+    return errorCode === null;
+  }
+
+  useAuditedView({
+    entity: 'client',
+    entityId: clientId,
+    isCached: Boolean(clientFile),
+    fetchRecord: refreshFile,
+  });
 
   const client = clientFile ?? listedClient ?? { fullName: 'Client file' };
   const header = (
@@ -62,7 +71,7 @@ export function ClientFileScreen({ navigation, route }) {
   if (!clientFile) {
     return (
       <Screen header={header}>
-        <UncachedState subject="This file" request={request} onRetry={refresh} />
+        <UncachedState subject="This file" request={request} onRetry={refreshFile} />
       </Screen>
     );
   }
@@ -78,7 +87,7 @@ export function ClientFileScreen({ navigation, route }) {
                 <LastUpdatedBanner
                   errorCode={request.errorCode}
                   updatedAt={clientFile.updatedAt}
-                  onRetry={refresh}
+                  onRetry={refreshFile}
                 />
                 <Content clientFile={clientFile} now={now} />
               </Screen>

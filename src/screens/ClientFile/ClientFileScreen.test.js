@@ -11,7 +11,7 @@ import {
 } from '../../testing/factories';
 import { createFakeApi } from '../../testing/fakeApi';
 import { actAndSettle, renderApp } from '../../testing/renderApp';
-import { openClientFile } from '../../testing/userActions';
+import { openClientFile, pressButton, pressTab, signIn } from '../../testing/userActions';
 
 const NOW = Date.parse('2027-01-12T09:41:00+11:00');
 
@@ -96,4 +96,62 @@ test('a file that was never cached says so offline, and audits no view', async (
   await setOnline(true);
 
   expect(api.data.viewEvents).toEqual([]);
+});
+
+describe('a view whose fetch has no answer', () => {
+  async function openFileWithoutAnswer() {
+    const app = await renderWithClient();
+    app.api.holdRoute('GET /clients/:id');
+    await openClientFile();
+    return app;
+  }
+
+  test('is audited after a kill', async () => {
+    const { api, restartApp } = await openFileWithoutAnswer();
+
+    await restartApp();
+
+    expect(api.data.viewEvents).toMatchObject([{ entityId: api.data.clients[0].id }]);
+  });
+
+  test('is not reported while the server may still audit the fetch', async () => {
+    const { api } = await openFileWithoutAnswer();
+
+    expect(api.data.viewEvents).toEqual([]);
+  });
+});
+
+test('a view whose fetch fails after sign-out is audited at the next sign-in', async () => {
+  const { api } = await renderWithClient();
+  const releaseRoute = api.holdRoute('GET /clients/:id');
+  await openClientFile();
+  await pressButton('Back');
+  await pressTab('Settings');
+  await pressButton('Sign out');
+  await actAndSettle(releaseRoute);
+
+  await signIn();
+
+  expect(api.data.viewEvents).toMatchObject([{ entityId: api.data.clients[0].id }]);
+});
+
+test('losing and regaining the connection with a file open audits no further view', async () => {
+  const { api, setOnline } = await renderApp({ api: createFakeApi({ appointments: [] }) });
+  await openClientFile();
+
+  await setOnline(false);
+  await setOnline(true);
+
+  expect(api.getRequests('GET /clients/:id')).toHaveLength(1);
+  expect(api.data.viewEvents).toEqual([]);
+});
+
+test('a file that was never cached loads on reconnection', async () => {
+  const { setOnline } = await renderApp({ api: createFakeApi({ appointments: [] }) });
+  await setOnline(false);
+  await openClientFile();
+
+  await setOnline(true);
+
+  expect(screen.getByText('Emergency contact')).toBeOnTheScreen();
 });

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { ListCell } from '../../components/ListCell';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { VirtualListCard } from '../../components/VirtualListCard';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { SPACING } from '../../theme/tokens';
@@ -43,15 +41,12 @@ export function ClientList({ clients, banner, onRefresh }) {
         {banner}
         <SearchField value={query} onChangeText={changeQuery} placeholder="Search by name" />
       </View>
-      <FlashList
+      <VirtualListCard
         {...pullToRefresh}
         ref={listRef}
         data={matches}
         keyExtractor={client => client.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        hasTopPadding={false}
         ListEmptyComponent={
           <EmptyState
             icon={UserSearch}
@@ -59,11 +54,7 @@ export function ClientList({ clients, banner, onRefresh }) {
             message="Check the spelling, or try part of the name."
           />
         }
-        renderItem={({ item: client, index }) => (
-          <ListCell isFirst={index === 0} isLast={index === matches.length - 1}>
-            <ClientRow client={client} now={now} onOpen={openClientFile} />
-          </ListCell>
-        )}
+        renderRow={client => <ClientRow client={client} now={now} onOpen={openClientFile} />}
       />
     </>
   );
@@ -71,5 +62,4 @@ export function ClientList({ clients, banner, onRefresh }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
-  list: { ...LIST_CONTENT_STYLE, paddingTop: 0 },
 });

@@ -1,16 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { ListCell } from '../../components/ListCell';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StorageFailureBanner } from '../../components/StorageFailureBanner';
 import { TextButton } from '../../components/TextButton';
+import { VirtualListCard } from '../../components/VirtualListCard';
 import { selectLines, selectOwnNote } from '../../store/notes';
 import { SPACING } from '../../theme/tokens';
 import { ActionRow } from '../Session/ActionRow';
@@ -98,15 +97,9 @@ function Conflict({ note, onChoose }) {
         )
       }
     >
-      <FlashList
+      <VirtualListCard
         data={shownLines}
-        renderItem={({ item: line, index }) => (
-          <ListCell isFirst={index === 0} isLast={index === shownLines.length - 1}>
-            <TranscriptLine line={line} />
-          </ListCell>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        renderRow={line => <TranscriptLine line={line} />}
         ListHeaderComponent={
           <View style={styles.overview}>
             <StorageFailureBanner />

@@ -11,6 +11,9 @@ const OTHER_PLAN = 'Written on the other phone.';
 
 const editPlan = ({ id }) => editSection({ noteId: id, section: 'plan', text: LOCAL_PLAN });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function editElsewhere(serverNote) {
   serverNote.sections = buildSections({ plan: OTHER_PLAN });
   serverNote.version += 1;

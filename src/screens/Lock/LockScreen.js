@@ -16,7 +16,7 @@ import { useBiometricSensor } from '../../hooks/useBiometricSensor';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { MAX_FAILED_UNLOCK_COUNT, selectRemainingUnlockCount } from '../../store/lock/lockSlice';
 import { unlockWithPasscode } from '../../store/lock/lockThunks';
-import { selectIsRecordingActive } from '../../store/recording';
+import { selectIsRecordingActive } from '../../store/recordingSlice';
 import { SPACING } from '../../theme/tokens';
 import { formatCount } from '../../utils/plural';
 import { useUnlock } from './useUnlock';
@@ -24,7 +24,7 @@ import { useUnlock } from './useUnlock';
 export function LockScreen() {
   const dispatch = useDispatch();
   const sensor = useBiometricSensor();
-  const { unlock, isSensorUnavailable } = useUnlock();
+  const { unlockApp, isSensorUnavailable } = useUnlock();
   const remainingCount = useSelector(selectRemainingUnlockCount);
   const isRecordingActive = useSelector(selectIsRecordingActive);
 
@@ -37,7 +37,7 @@ export function LockScreen() {
     icon: KeyRound,
     onPress: () => dispatch(unlockWithPasscode()),
   };
-  const biometricProps = { label: 'Unlock', icon: sensor.icon, onPress: unlock };
+  const biometricProps = { label: 'Unlock', icon: sensor.icon, onPress: unlockApp };
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { recordingStatusChanged } from '../../store/recording';
+import { recordingActivityChanged } from '../../store/recordingSlice';
 import { actAndSettle, renderApp } from '../../testing/renderApp';
 import { pressButton, pressTab, typeText } from '../../testing/userActions';
 
@@ -204,7 +204,7 @@ describe('while locked', () => {
   test('a paused recording is reported', async () => {
     const { store } = await renderLockedApp();
 
-    await actAndSettle(() => store.dispatch(recordingStatusChanged('paused')));
+    await actAndSettle(() => store.dispatch(recordingActivityChanged(true)));
 
     expect(screen.getByText('Recording paused. Your transcript is safe.')).toBeOnTheScreen();
   });

@@ -11,16 +11,16 @@ export function useUnlock() {
   const isAutoPromptDue = useSelector(selectIsAutoPromptDue);
   const [isSensorUnavailable, setIsSensorUnavailable] = useState(false);
 
-  const unlock = useCallback(async () => {
+  const unlockApp = useCallback(async () => {
     const status = await dispatch(unlockWithBiometrics());
     setIsSensorUnavailable(status === 'unavailable');
   }, [dispatch]);
 
   useEffect(() => {
     if (canPrompt && isAutoPromptDue) {
-      unlock();
+      unlockApp();
     }
-  }, [canPrompt, isAutoPromptDue, unlock]);
+  }, [canPrompt, isAutoPromptDue, unlockApp]);
 
-  return { unlock, isSensorUnavailable };
+  return { unlockApp, isSensorUnavailable };
 }

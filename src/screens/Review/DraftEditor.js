@@ -32,7 +32,7 @@ export function DraftEditor({ header, note, draft }) {
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const confirmDiscard = useDiscardNote(note);
-  const { approve, isApproving, errorMessage, clearError } = useApproval(note);
+  const { approveSummary, isApproving, errorMessage, clearError } = useApproval(note);
   const isModelDrafted = note.generation !== null;
 
   function handleChangeText(section, text) {
@@ -55,7 +55,7 @@ export function DraftEditor({ header, note, draft }) {
     });
   }
 
-  async function regenerate() {
+  async function regenerateDraft() {
     if (!isRiskScreenComplete(note.riskScreen)) {
       navigation.navigate('Risk', { noteId: note.id });
     } else if (!hasEditsToLose(note) || (await confirmRegeneration())) {
@@ -74,7 +74,7 @@ export function DraftEditor({ header, note, draft }) {
             label={isModelDrafted ? 'Regenerate' : 'Draft with AI'}
             icon={isModelDrafted ? RefreshCw : Sparkles}
             isDisabled={isApproving || !draft.isOnline}
-            onPress={regenerate}
+            onPress={regenerateDraft}
           />
         )}
         {draft.lines.length > 0 && (
@@ -100,10 +100,12 @@ export function DraftEditor({ header, note, draft }) {
     <Screen
       header={header}
       footerAccessory={actions}
-      footer={<Button label="Approve" icon={Check} isLoading={isApproving} onPress={approve} />}
+      footer={
+        <Button label="Approve" icon={Check} isLoading={isApproving} onPress={approveSummary} />
+      }
     >
       <StorageFailureBanner />
-      <DraftNotices note={note} draft={draft} onRetry={regenerate} />
+      <DraftNotices note={note} draft={draft} onRetry={regenerateDraft} />
       {SECTIONS.map(section => {
         const Card = section.key === 'risk' ? RiskSectionCard : SectionCard;
         return (

@@ -23,6 +23,9 @@ const HIGH_RISK = buildRiskScreen({
 const openReview = options => openNote({ riskScreen: buildRiskScreen(), ...options });
 const renderUndraftedNote = () => renderAppWithNote({ riskScreen: buildRiskScreen() });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function openFlaggedDraft() {
   const sections = buildSections();
   const sentence = { text: sections.plan, sourceLineIndexes: [], flags: ['noSource'] };

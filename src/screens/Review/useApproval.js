@@ -48,7 +48,7 @@ export function useApproval(note) {
     return choice === 'approve';
   }
 
-  async function approve() {
+  async function approveSummary() {
     if (!isRiskScreenComplete(note.riskScreen)) {
       navigation.navigate('Risk', { noteId: note.id });
       return;
@@ -66,7 +66,7 @@ export function useApproval(note) {
   }
 
   return {
-    approve,
+    approveSummary,
     isApproving: isSubmitting,
     errorMessage: error && getSignedWriteMessage(error),
     clearError,

@@ -11,6 +11,9 @@ import {
 
 const CLIENT_LINE = 'I wake at three and just lie there.';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function attachClientLine() {
   await pressButton('Add quote');
   await pressByRole('checkbox', CLIENT_LINE);

@@ -20,8 +20,6 @@ export function LongTextField({ value, maxLength, onChangeText, error, ...fieldP
     <TextField
       multiline
       scrollEnabled={false}
-      autoComplete="off"
-      importantForAutofill="no"
       value={value}
       onChangeText={handleChangeText}
       error={isTooLong ? lengthError : error}

@@ -9,6 +9,9 @@ import { getHeading, pressNoteRow } from './testing/sessionActions';
 const NOTE_ROUTE = 'GET /notes/:id';
 const SERVER_ERROR = { status: 500, code: 'internal_error' };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 /** Today lists the note, but its prefetch failed. */
 async function renderAppWithUnloadedNote() {
   const client = buildClient();

@@ -39,17 +39,17 @@ const FAILED_CONTENT = {
 };
 
 /** The screen for a note that is loading, failed to load, or is closed. Takes the result of `useNote`. */
-export function NoteUnavailable({ title, closedNote, error, reload }) {
+export function NoteUnavailable({ title, closedState, error, reload }) {
   const navigation = useNavigation();
   const header = <Header title={title} onBack={navigation.goBack} />;
 
-  if (closedNote) {
+  if (closedState) {
     return (
       <Screen
         header={header}
         footer={<Button label="Back to Today" onPress={() => returnToToday(navigation)} />}
       >
-        <EmptyState {...CLOSED_CONTENT[closedNote.state]} />
+        <EmptyState {...CLOSED_CONTENT[closedState]} />
       </Screen>
     );
   }

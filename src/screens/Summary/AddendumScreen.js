@@ -13,12 +13,12 @@ import { Text } from '../../components/Text';
 import { useShowToast } from '../../context/ToastContext';
 import { useSubmission } from '../../hooks/useSubmission';
 import { MAX_ADDENDUM_LENGTH } from '../../services/sync/textRules';
+import { selectCachedSummary } from '../../store/cache/cacheSlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { addAddendum, saveAddendumText, selectAddendumText } from '../../store/notes';
 import { formatDate } from '../../utils/dates';
 import { LongTextField } from '../Session/LongTextField';
 import { getSignedWriteMessage } from '../Session/signedWriteMessages';
-import { selectCachedSummary } from './useSummary';
 
 export function AddendumScreen({ route, navigation }) {
   const { noteId } = route.params;

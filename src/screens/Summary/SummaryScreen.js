@@ -33,7 +33,7 @@ function formatTimestamp(date) {
 }
 
 export function SummaryScreen({ route, navigation }) {
-  const { summary, error, reload } = useSummary(route.params);
+  const { summary, error, reloadSummary } = useSummary(route.params);
   const hasUnsentAddendum = useSelector(
     state => selectAddendumText(state, route.params.noteId) !== '',
   );
@@ -49,7 +49,7 @@ export function SummaryScreen({ route, navigation }) {
                 : 'This summary didn’t load'
             }
             message="It’s safe in the client’s record. Try again in a moment."
-            onRetry={reload}
+            onRetry={reloadSummary}
           />
         ) : (
           <Skeleton rowCount={5} />
@@ -81,6 +81,8 @@ export function SummaryScreen({ route, navigation }) {
         <Banner
           icon={CloudOff}
           message="This is the copy on your phone. Newer addenda may be missing."
+          actionLabel="Retry"
+          onAction={reloadSummary}
         />
       )}
       <ListCard>

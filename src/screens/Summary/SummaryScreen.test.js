@@ -7,6 +7,9 @@ import { openClientFile, pressButton, typeText } from '../../testing/userActions
 
 const ADDENDUM = 'Maya rang on Wednesday.';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function openSummaries(summaryFields) {
   const client = buildClient();
   const summary = buildSummary({ client, ...summaryFields });
@@ -50,6 +53,16 @@ test('a view offline reaches the audit log later', async () => {
   expect(api.data.viewEvents.filter(event => event.entity === 'note')).toMatchObject([
     { entityId: summary.id },
   ]);
+});
+
+test('a view whose fetch has no answer reaches the audit log after a kill', async () => {
+  const { api, restartApp, summary } = await openSummaries();
+  api.holdRoute('GET /notes/:id');
+  await pressSummary();
+
+  await restartApp();
+
+  expect(api.data.viewEvents).toMatchObject([{ entity: 'note', entityId: summary.id }]);
 });
 
 test('an addendum is listed under the original', async () => {

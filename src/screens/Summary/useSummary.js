@@ -1,44 +1,37 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectClientFile } from '../../store/cache/cacheSlice';
-import { loadNote, queueViewEvent } from '../../store/notes';
+import { useAuditedView } from '../../hooks/useAuditedView';
+import { selectCachedSummary } from '../../store/cache/cacheSlice';
+import { loadNote } from '../../store/notes';
 
-export function selectCachedSummary(state, { clientId, noteId }) {
-  return selectClientFile(state, clientId)?.summaries.find(summary => summary.id === noteId);
-}
-
-/**
- * Shows the cached summary at once and refetches it, which the server audits. When the refetch
- * fails, the view is queued for the audit log instead.
- */
+/** Shows the cached summary at once and refetches it. */
 export function useSummary({ clientId, noteId }) {
   const dispatch = useDispatch();
   const cachedSummary = useSelector(state => selectCachedSummary(state, { clientId, noteId }));
   const [fetchedSummary, setFetchedSummary] = useState(null);
   const [error, setError] = useState(null);
+  // The fetch also updates the cache, unless the summary is older than the client's last ten.
+  const summary = cachedSummary ?? fetchedSummary;
 
-  const reload = useCallback(async () => {
+  async function reloadSummary() {
     setError(null);
     try {
       const note = await dispatch(loadNote(noteId));
       setFetchedSummary(note?.summary);
+      return note !== null;
     } catch (loadError) {
       setError(loadError);
+      return false;
     }
-  }, [dispatch, noteId]);
+  }
 
-  useEffect(() => {
-    reload();
-  }, [reload]);
+  useAuditedView({
+    entity: 'note',
+    entityId: noteId,
+    isCached: Boolean(summary),
+    fetchRecord: reloadSummary,
+  });
 
-  const isUnauditedView = Boolean(error && cachedSummary);
-  useEffect(() => {
-    if (isUnauditedView) {
-      dispatch(queueViewEvent({ entity: 'note', entityId: noteId }));
-    }
-  }, [dispatch, isUnauditedView, noteId]);
-
-  // The fetch also updates the cache, unless the summary is older than the client's last ten.
-  return { summary: cachedSummary ?? fetchedSummary, error, reload };
+  return { summary, error, reloadSummary };
 }

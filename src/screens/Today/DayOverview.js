@@ -19,9 +19,11 @@ import { findNextAppointment, getGreeting } from './schedule';
 import { UnfinishedSessionCard } from './UnfinishedSessionCard';
 
 function MainCard({ today, now }) {
-  const { appointments, notes, request, refresh } = today;
+  const { appointments, notes, request, refreshDay } = today;
   if (!today.isScheduleCached) {
-    return <UncachedState subject="Today’s schedule" request={request} hasHero onRetry={refresh} />;
+    return (
+      <UncachedState subject="Today’s schedule" request={request} hasHero onRetry={refreshDay} />
+    );
   }
   if (appointments.length === 0) {
     return <NoSessionsState isCalendarEmpty={!today.hasAnyAppointments} />;
@@ -48,7 +50,7 @@ export function DayOverview({ today, now }) {
         <LastUpdatedBanner
           errorCode={today.request.errorCode}
           updatedAt={today.updatedAt}
-          onRetry={today.refresh}
+          onRetry={today.refreshDay}
         />
       )}
       <ExpiryBanner appointments={appointments} />

@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { Header } from '../../components/Header';
-import { ListCell } from '../../components/ListCell';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { VirtualListCard } from '../../components/VirtualListCard';
 import { useNow } from '../../hooks/useNow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { formatDay } from '../../utils/dates';
@@ -15,7 +13,7 @@ import { useToday } from './useToday';
 export function TodayScreen({ navigation }) {
   const now = useNow();
   const today = useToday(now);
-  const pullToRefresh = usePullToRefresh(today.refresh);
+  const pullToRefresh = usePullToRefresh(today.refreshDay);
   const { appointments, notes } = today;
 
   const date = (
@@ -26,21 +24,17 @@ export function TodayScreen({ navigation }) {
 
   return (
     <Screen header={<Header title="Today" trailing={date} />} isScrollable={false}>
-      <FlashList
+      <VirtualListCard
         {...pullToRefresh}
         testID="schedule"
         data={appointments}
         keyExtractor={appointment => appointment.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={<DayOverview today={today} now={now} />}
-        renderItem={({ item: appointment, index }) => (
-          <ListCell isFirst={index === 0} isLast={index === appointments.length - 1}>
-            <AppointmentRow
-              appointment={appointment}
-              onPress={() => navigation.navigate(...getAppointmentRoute(appointment, notes))}
-            />
-          </ListCell>
+        renderRow={appointment => (
+          <AppointmentRow
+            appointment={appointment}
+            onPress={() => navigation.navigate(...getAppointmentRoute(appointment, notes))}
+          />
         )}
       />
     </Screen>

@@ -55,6 +55,16 @@ describe('next session', () => {
     expect(screen.getByText('No recording consent')).toBeOnTheScreen();
   });
 
+  test('shows a consent revoked since the prefetch after an unlock', async () => {
+    const { api, restartApp } = await renderToday();
+    api.data.clients[0].consents = [];
+    await actAndSettle(() => jest.advanceTimersByTime(MINUTE_MS));
+
+    await restartApp();
+
+    expect(screen.getByText('No recording consent')).toBeOnTheScreen();
+  });
+
   test('reveals the last plan and rating only on a tap', async () => {
     await renderToday({ clients: [buildClient({ summaries: [buildSummary()] })] });
     expect(screen.queryByText('Risk: low')).toBeNull();

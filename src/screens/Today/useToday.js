@@ -32,7 +32,7 @@ export function useToday(now) {
     }, [dispatch, dayStartsAt]),
   );
 
-  function refresh() {
+  function refreshDay() {
     dispatch(syncNow());
     return dispatch(prefetchDay({ maxAgeMs: 0 }));
   }
@@ -44,6 +44,6 @@ export function useToday(now) {
     hasAnyAppointments: cachedDay?.hasAnyAppointments,
     updatedAt: cachedDay?.updatedAt,
     request,
-    refresh,
+    refreshDay,
   };
 }

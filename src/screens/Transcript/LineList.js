@@ -1,15 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ListCell } from '../../components/ListCell';
-import { LIST_CONTENT_STYLE } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { VirtualListCard } from '../../components/VirtualListCard';
 import { SPACING } from '../../theme/tokens';
-
-// Search results start at the top instead of following the line that was visible.
-const NO_POSITION_TRACKING = { disabled: true };
-const CONTENT_STYLE = { ...LIST_CONTENT_STYLE, paddingTop: 0 };
 
 /** A fixed search field above a virtualised card of the transcript lines at `lineIndexes`. */
 export function LineList({ query, onChangeQuery, lineIndexes, renderLine, header, emptyState }) {
@@ -28,22 +22,15 @@ export function LineList({ query, onChangeQuery, lineIndexes, renderLine, header
         onChangeText={handleChangeQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualListCard
         ref={listRef}
         data={lineIndexes}
         keyExtractor={lineIndex => String(lineIndex)}
-        renderItem={({ item: lineIndex, index }) => (
-          <ListCell isFirst={index === 0} isLast={index === lineIndexes.length - 1}>
-            {renderLine(lineIndex)}
-          </ListCell>
-        )}
+        renderRow={renderLine}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={CONTENT_STYLE}
+        hasTopPadding={false}
       />
     </>
   );

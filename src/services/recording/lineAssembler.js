@@ -1,4 +1,4 @@
-export const CHECKPOINT_INTERVAL_MS = 3000;
+const CHECKPOINT_INTERVAL_MS = 3000;
 
 /**
  * Turns partial and final results into transcript lines.

@@ -6,7 +6,7 @@ import { createStopwatch } from './stopwatch';
 
 export const LIMIT_WARNING_MS = 115 * 60 * 1000;
 export const MAX_RECORDING_MS = 120 * 60 * 1000;
-export const STALL_RESTART_INTERVAL_MS = 30000;
+const STALL_RESTART_INTERVAL_MS = 30000;
 
 const TICK_INTERVAL_MS = 500;
 

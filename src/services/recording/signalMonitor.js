@@ -2,7 +2,7 @@ export const AUDIO_TIMEOUT_MS = 5000;
 export const SILENCE_WARNING_MS = 60000;
 
 // Levels arrive about ten times a second, so this is 30 s of speech-level audio.
-export const MAX_UNTRANSCRIBED_SAMPLE_COUNT = 300;
+const MAX_UNTRANSCRIBED_SAMPLE_COUNT = 300;
 const SPEECH_LEVEL = 0.5;
 
 /**

@@ -8,7 +8,7 @@ const NONCE_BYTE_COUNT = 12;
 const ROW_KEY_PREFIX = 'encrypted/';
 const FORMAT_PREFIX = 'v1:';
 
-export class StorageError extends Error {
+class StorageError extends Error {
   constructor(code, message) {
     super(message);
     this.name = 'StorageError';

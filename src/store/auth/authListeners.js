@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { unlockFailed, unlocked } from '../lock/lockSlice';
-import { selectIsRecordingActive } from '../recording';
+import { selectIsRecordingActive } from '../recordingSlice';
 import { clockOffsetMeasured, selectIsSessionExpired, selectUser, signedIn } from './authSlice';
 import { signOut } from './authThunks';
 import { writeSavedSession } from './savedSession';

@@ -101,6 +101,11 @@ export function getServerTime(state) {
   return Date.now() + (selectSession(state)?.clockOffsetMs ?? 0);
 }
 
+/** Returns the current time on the server's clock, in ISO format. */
+export function getServerTimestamp(state) {
+  return new Date(getServerTime(state)).toISOString();
+}
+
 export function getClockOffset(serverTime) {
   return Date.parse(serverTime) - Date.now();
 }

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../dev/fakes';
 import { HOUR_MS, MINUTE_MS } from '../../testing/factories';
 import { actAndSettle, renderApp } from '../../testing/renderApp';
 import { pressButton, pressTab } from '../../testing/userActions';
-import { recordingStatusChanged } from '../recording';
+import { recordingActivityChanged } from '../recordingSlice';
 
 const NOW = Date.parse('2027-01-12T08:00:00+11:00');
 
@@ -68,11 +68,11 @@ describe('expiry', () => {
     ],
   ])('%s during a recording signs out only after it stops', async (cause, expireSession) => {
     const { api, store } = await renderApp();
-    await actAndSettle(() => store.dispatch(recordingStatusChanged('listening')));
+    await actAndSettle(() => store.dispatch(recordingActivityChanged(true)));
     await expireSession(api);
     expect(queryExpiryNotice()).toBeNull();
 
-    await actAndSettle(() => store.dispatch(recordingStatusChanged('idle')));
+    await actAndSettle(() => store.dispatch(recordingActivityChanged(false)));
 
     expect(queryExpiryNotice()).toBeOnTheScreen();
   });

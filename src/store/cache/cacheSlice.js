@@ -138,6 +138,10 @@ export const { todayLoaded, practiceLoaded, clientListLoaded, clientFileLoaded }
 export const { selectToday, selectPractice, selectClientListUpdatedAt, selectClientFile } =
   cacheSlice.selectors;
 
+export function selectCachedSummary(state, { clientId, noteId }) {
+  return selectClientFile(state, clientId)?.summaries.find(summary => summary.id === noteId);
+}
+
 const selectClientPages = createSelector(
   [state => state.cache],
   cache =>

@@ -5,10 +5,10 @@ import { v4 as createUuid } from 'uuid';
 import { fetchClientFile, fetchClients } from '../../api/clients';
 import { fetchPractice } from '../../api/practice';
 import { fetchToday } from '../../api/today';
-import { clockOffsetMeasured, getClockOffset, getServerTime, selectUser } from '../auth/authSlice';
+import { clockOffsetMeasured, getClockOffset } from '../auth/authSlice';
 import { selectIsOnline } from '../connectivitySlice';
 import { selectIsLocked } from '../lock/lockSlice';
-import { queueViewEvent, reconcileNotes } from '../notes';
+import { reconcileNotes } from '../notes';
 import {
   CLIENT_LIST_KEY,
   PRACTICE_KEY,
@@ -93,15 +93,16 @@ export function refreshClientFile(clientId) {
   });
 }
 
-/** Refreshes a file that the user has opened. The view is audited whether or not that succeeds. */
-export function viewClientFile(clientId) {
+function isStale(updatedAt, maxAgeMs) {
+  return updatedAt === undefined || Date.now() - updatedAt >= maxAgeMs;
+}
+
+/** Does nothing while the file is being fetched, or if its copy is younger than `maxAgeMs`. */
+export function refreshStaleClientFile(clientId, maxAgeMs) {
   return async (dispatch, getState) => {
-    const at = new Date(getServerTime(getState())).toISOString();
-    const viewer = selectUser(getState());
-    const isCached = selectClientFile(getState(), clientId) !== undefined;
-    const { errorCode } = await dispatch(refreshClientFile(clientId));
-    if (errorCode !== null && isCached && selectUser(getState()) === viewer) {
-      dispatch(queueViewEvent({ entity: 'client', entityId: clientId, at }));
+    const { isPending } = selectRequest(getState(), getClientFileKey(clientId));
+    if (!isPending && isStale(selectClientFile(getState(), clientId)?.updatedAt, maxAgeMs)) {
+      await dispatch(refreshClientFile(clientId));
     }
   };
 }
@@ -120,20 +121,16 @@ export function prefetchDay({ day, maxAgeMs = PREFETCH_MAX_AGE_MS } = {}) {
     if (selectIsLocked(getState())) {
       return;
     }
-    const isStale = (updatedAt = 0) => Date.now() - updatedAt >= maxAgeMs;
 
     const { errorCode } = await dispatch(refreshToday(day));
     const today = selectToday(getState());
     if (errorCode !== null || !today) {
       return;
     }
-    const staleClientIds = getClientIdsOfDay(today).filter(clientId =>
-      isStale(selectClientFile(getState(), clientId)?.updatedAt),
-    );
     await Promise.all([
-      ...staleClientIds.map(clientId => dispatch(refreshClientFile(clientId))),
+      ...getClientIdsOfDay(today).map(id => dispatch(refreshStaleClientFile(id, maxAgeMs))),
       dispatch(refreshPractice()),
-      isStale(selectClientListUpdatedAt(getState())) && dispatch(refreshClientList()),
+      isStale(selectClientListUpdatedAt(getState()), maxAgeMs) && dispatch(refreshClientList()),
     ]);
   };
 }

@@ -16,14 +16,10 @@ import {
 import { isQuoteVerbatim } from '../../utils/risk';
 import { createEmptySections, MAX_SECTION_LENGTH } from '../../utils/sections';
 import { MAX_TRANSCRIPT_LENGTH } from '../../utils/transcript';
-import { getServerTime } from '../auth/authSlice';
+import { getServerTimestamp } from '../auth/authSlice';
 import { requireNote, requireStoppedNote, requireUserId } from './preconditions';
 import { selectLines, selectNoteForAppointment, selectTranscript } from './selectors';
-import { lineAppended, noteChanged, noteDiscarded, noteStored, viewEventQueued } from './slice';
-
-function getTimestamp(state) {
-  return new Date(getServerTime(state)).toISOString();
-}
+import { lineAppended, noteChanged, noteDiscarded, noteStored } from './slice';
 
 function changeNote(noteId, changes) {
   return async (dispatch, getState, { noteSync }) => {
@@ -44,7 +40,7 @@ export function startNote({ appointment }) {
       id: createUuid(),
       userId: requireUserId(getState()),
       appointment,
-      startedAt: getTimestamp(getState()),
+      startedAt: getServerTimestamp(getState()),
     });
     dispatch(noteStored({ note }));
     return note.id;
@@ -55,7 +51,7 @@ export function startNote({ appointment }) {
 export function markRecordingStarted(noteId) {
   return async (dispatch, getState) => {
     const note = requireNote(getState(), noteId);
-    const recordingStartedAt = note.recordingStartedAt ?? getTimestamp(getState());
+    const recordingStartedAt = note.recordingStartedAt ?? getServerTimestamp(getState());
     return dispatch(changeNote(noteId, { recordingStartedAt }));
   };
 }
@@ -157,16 +153,6 @@ export function discardNote({ noteId, appointment }) {
   return async (dispatch, getState, { noteSync }) => {
     dispatch(noteDiscarded({ id: noteId, userId: requireUserId(getState()), appointment }));
     noteSync.sendAll();
-    return noteSync.save();
-  };
-}
-
-/** Records, for the audit log, a view of a cached client file or summary. `at` defaults to now. */
-export function queueViewEvent({ entity, entityId, at }) {
-  return async (dispatch, getState, { noteSync }) => {
-    const userId = requireUserId(getState());
-    const viewEvent = { id: createUuid(), userId, entity, entityId };
-    dispatch(viewEventQueued({ ...viewEvent, at: at ?? getTimestamp(getState()) }));
     return noteSync.save();
   };
 }

@@ -7,3 +7,4 @@ export * from './loadThunks';
 export * from './selectors';
 export { syncNow } from './sendThunks';
 export * from './todaySelectors';
+export * from './viewThunks';

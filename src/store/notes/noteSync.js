@@ -7,7 +7,7 @@ import {
   selectHasPendingWrites,
   selectNote,
   selectOwnNotes,
-  selectOwnViewEvents,
+  selectPendingViewEvents,
   selectUserId,
 } from './selectors';
 import { sendNoteWrites, sendViewEvents } from './sendThunks';
@@ -28,7 +28,7 @@ function listPendingKeys(state) {
   const noteIds = selectOwnNotes(state)
     .filter(note => !note.refusal && selectHasPendingWrites(state, note.id))
     .map(note => note.id);
-  return selectOwnViewEvents(state).length > 0 ? [...noteIds, VIEW_EVENTS_QUEUE_KEY] : noteIds;
+  return selectPendingViewEvents(state).length > 0 ? [...noteIds, VIEW_EVENTS_QUEUE_KEY] : noteIds;
 }
 
 /**

@@ -17,8 +17,12 @@ function createOwnRecordsSelector(name) {
 
 /** The signed-in user's notes, including those whose discard is pending. */
 export const selectOwnNotes = createOwnRecordsSelector('byId');
-export const selectOwnViewEvents = createOwnRecordsSelector('viewEvents');
+const selectOwnViewEvents = createOwnRecordsSelector('viewEvents');
 const selectOwnAddenda = createOwnRecordsSelector('addenda');
+
+export function selectPendingViewEvents(state) {
+  return selectOwnViewEvents(state).filter(({ id }) => !state.notes.heldViewEventIds.includes(id));
+}
 
 /** Like `selectNote`, but includes a note whose discard is pending. */
 export function selectOwnNote(state, noteId) {
@@ -70,7 +74,7 @@ export function selectPendingWriteCount(state) {
     const writes = listPendingWrites(note, selectTranscript(state, note.id));
     return new Set(writes.map(write => write.type)).size;
   });
-  return typeCounts.reduce((sum, count) => sum + count, selectOwnViewEvents(state).length);
+  return typeCounts.reduce((sum, count) => sum + count, selectPendingViewEvents(state).length);
 }
 
 export function selectLastSentAt(state) {

@@ -10,7 +10,7 @@ import {
   selectHasPendingWrites,
   selectOwnNote,
   selectOwnNotes,
-  selectOwnViewEvents,
+  selectPendingViewEvents,
   selectTranscript,
 } from './selectors';
 import {
@@ -136,7 +136,7 @@ export function sendNoteWrites(noteId) {
 /** Called only by the sync queue. */
 export function sendViewEvents() {
   return async (dispatch, getState, { apiClient }) => {
-    const events = selectOwnViewEvents(getState())
+    const events = selectPendingViewEvents(getState())
       .slice(0, MAX_REQUEST_VIEW_EVENT_COUNT)
       .map(({ id, entity, entityId, at }) => ({ id, entity, entityId, at }));
     if (events.length > 0) {

@@ -15,6 +15,7 @@ const initialState = {
   closedStates: {},
   openCounts: {},
   draftingIds: [],
+  heldViewEventIds: [],
   lastSentAt: null,
   hasReadFailed: false,
   hasWriteFailed: false,
@@ -148,6 +149,17 @@ const notesSlice = createSlice({
     viewEventQueued(state, { payload: viewEvent }) {
       state.viewEvents[viewEvent.id] = viewEvent;
     },
+    /** A held event is stored, but is not sent until it is released or the app restarts. */
+    viewEventHeld(state, { payload: viewEvent }) {
+      state.viewEvents[viewEvent.id] = viewEvent;
+      state.heldViewEventIds.push(viewEvent.id);
+    },
+    viewEventReleased(state, { payload: { id, isAudited } }) {
+      state.heldViewEventIds = state.heldViewEventIds.filter(heldId => heldId !== id);
+      if (isAudited) {
+        delete state.viewEvents[id];
+      }
+    },
     viewEventsConfirmed(state, { payload: { ids, sentAt } }) {
       ids.forEach(id => delete state.viewEvents[id]);
       state.lastSentAt = sentAt;
@@ -179,7 +191,9 @@ export const {
   noteStored,
   recordsRestored,
   storageStatusChanged,
+  viewEventHeld,
   viewEventQueued,
+  viewEventReleased,
   viewEventsConfirmed,
   writeConfirmed,
   writeRefused,

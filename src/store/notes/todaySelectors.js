@@ -26,7 +26,6 @@ function describeLocalNote(note, transcript, appointments) {
     appointment: appointments.find(other => other.id === appointment.id) ?? appointment,
     nextStep: refusal ? 'resolve' : getNextStep({ state, hasRiskScreen, hasSummary }),
     isOnPhoneOnly: hasPhoneOnlyData(note, transcript),
-    refusalCode: refusal?.code ?? null,
   };
 }
 
@@ -37,7 +36,6 @@ function describeServerNote({ id, state, appointment, hasRiskScreen }) {
     appointment,
     nextStep: getNextStep({ state, hasRiskScreen, hasSummary: state === 'drafted' }),
     isOnPhoneOnly: false,
-    refusalCode: null,
   };
 }
 
