@@ -36,6 +36,13 @@ export async function signInOnWeb(page, server, login, path = '') {
   await expect(page.locator('main#content')).toBeVisible();
 }
 
+/** From the page that an ended session shows. */
+export async function signInAgain(page, practice) {
+  await page.getByLabel('Password', { exact: true }).fill(practice.password);
+  await getButton(page, 'Continue').click();
+  await enterCode(page, practice.code);
+}
+
 /** Starts a phone session through the API, and returns its bearer token. */
 export async function signInPhone(server, { email, password, code }) {
   const device = { kind: 'phone', deviceId: 'phone-1', deviceName: 'iPhone 17' };

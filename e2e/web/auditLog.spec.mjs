@@ -80,3 +80,7 @@ test('Retry loads the log after a failure', async ({ page, server }) => {
 
   await expect(getRows(page)).toHaveCount(1);
 });
+
+test('an event names its device', async ({ page }) => {
+  await expect(getRows(page).filter({ hasText: 'Signed in' })).toContainText(/Chrome on \w+/);
+});

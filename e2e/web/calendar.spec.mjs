@@ -182,3 +182,20 @@ test('Needs attention leads to an expired consent', async ({ page, practice }) =
 
   await expect(page).toHaveURL(new RegExp(`/clients/${practice.clientIds['Jo Russo']}/consents$`));
 });
+
+test('a series follows the practice’s daylight saving, not the browser’s', async ({
+  page,
+  server,
+  practice,
+}) => {
+  await server.queryDatabase(
+    "UPDATE practices SET time_zone = 'Australia/Brisbane' WHERE id = %s",
+    [practice.practiceId],
+  );
+  await book(page, { ...MAYA_AT_TEN, ...WEEKLY });
+
+  await getButton(page, 'Next week').click();
+  await getButton(page, 'Next week').click();
+
+  await expect(getEvent(page, '3 Apr 2040, 9:00–9:50 am')).toBeVisible();
+});

@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
 
 import { chooseFile, exportRecord } from '../support/clients.mjs';
 import { expect, test } from '../support/fixtures.mjs';
@@ -117,4 +118,42 @@ test('an export range that ends before it starts is refused', async ({ page }) =
   await getButton(page, 'Download').click();
 
   await expect(page.getByText('This is before the first day.')).toBeVisible();
+});
+
+test('a ZIP export names a document whose file is missing', async ({ page, server, practice }) => {
+  await rm(path.join(server.env.DATA_DIRECTORY, 'documents', practice.practiceId), {
+    recursive: true,
+  });
+  await getButton(page, 'Export').click();
+  await page.getByRole('radio', { name: 'ZIP', exact: true }).check();
+
+  await getButton(page, 'Download').click();
+
+  await expect(page.getByRole('alert')).toContainText('“GP referral” is missing or damaged');
+});
+
+test('an export after the session has ended asks for a sign-in', async ({
+  page,
+  server,
+  practice,
+}) => {
+  await getButton(page, 'Export').click();
+  await server.callDevRoute('POST', '/users/expire-sessions', { email: practice.email });
+
+  await getButton(page, 'Download').click();
+
+  await expect(getHeading(page, 'You’ve been signed out')).toBeVisible();
+});
+
+test('Enter in a new intake link does not replace it', async ({ page, server, practice }) => {
+  await getButton(page, 'New intake link').click();
+  await getButton(page, 'Create link').click();
+
+  await page.getByRole('textbox', { name: 'Intake link' }).press('Enter');
+  await getButton(page, 'Done').click();
+
+  const forms = await server.queryDatabase('SELECT id FROM intake_forms WHERE practice_id = %s', [
+    practice.practiceId,
+  ]);
+  expect(forms).toHaveLength(1);
 });

@@ -1,6 +1,12 @@
 import { chooseFile, createCsvFile } from '../support/clients.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { getButton, getHeading, openSidebarLink, signInOnWeb } from '../support/web.mjs';
+import {
+  getButton,
+  getHeading,
+  openSidebarLink,
+  signInAgain,
+  signInOnWeb,
+} from '../support/web.mjs';
 
 function getClientLinks(page) {
   return page.getByRole('main').getByRole('link', { name: /Next:|Nothing booked/ });
@@ -71,4 +77,54 @@ test('a long list is paged', async ({ page }) => {
   await getButton(page, 'Next page').click();
 
   await expect(getClientLinks(page)).toHaveCount(10);
+});
+
+test('Back from a record restores the search', async ({ page }) => {
+  await page.getByLabel('Search by name').fill('Victor');
+  await getClientLinks(page).click();
+  await expect(getHeading(page, 'Victor Novak')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByLabel('Search by name')).toHaveValue('Victor');
+});
+
+test('Back asks before discarding a changed form', async ({ page }) => {
+  await openSidebarLink(page, 'Intake forms');
+  await expect(getHeading(page, 'Intake forms')).toBeVisible();
+  await openSidebarLink(page, 'Clients');
+  await getButton(page, 'New client').click();
+  await page.getByLabel('Full name').pressSequentially('Ruth Adler');
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Full name')).toHaveValue('Ruth Adler');
+});
+
+test('a failed save raises no uncaught error', async ({ page, context }) => {
+  await getButton(page, 'New client').click();
+  await page.getByLabel('Full name').fill('Ruth Adler');
+  await context.setOffline(true);
+
+  await getButton(page, 'Add client').click();
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await page.pageErrors()).toEqual([]);
+});
+
+test('a client typed before the session ended opens once added', async ({
+  page,
+  server,
+  practice,
+}) => {
+  await getButton(page, 'New client').click();
+  await page.getByLabel('Full name').fill('Ruth Adler');
+  await server.callDevRoute('POST', '/users/expire-sessions', { email: practice.email });
+  await getButton(page, 'Add client').click();
+  await signInAgain(page, practice);
+
+  await getButton(page, 'Add client').click();
+
+  await expect(getHeading(page, 'Ruth Adler')).toBeVisible();
 });

@@ -126,3 +126,17 @@ test('a dismissed form cannot be accepted', async ({ page, clientPage, intakeUrl
   await expect(page.getByText('The client’s file wasn’t changed.')).toBeVisible();
   await expect(getButton(page, 'Accept form')).toBeHidden();
 });
+
+test('accepting in a stale tab shows what became of the form', async ({
+  page,
+  clientPage,
+  intakeUrl,
+}) => {
+  await completeIntakeForm(clientPage, intakeUrl, { fullName });
+  await openIntakeReview(page, fullName);
+  await page.request.post(`${page.url().replace('/app/', '/')}/dismiss`);
+
+  await getButton(page, 'Accept form').click();
+
+  await expect(page.getByText('The client’s file wasn’t changed.')).toBeVisible();
+});

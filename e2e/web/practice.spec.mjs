@@ -90,6 +90,17 @@ test('a deactivated colleague cannot sign in', async ({ page, server, practice }
   expect(response.code).toBe('invalid_credentials');
 });
 
+test('a deactivated colleague’s appointments are one click away', async ({ page }) => {
+  await chooseMemberAction(page, 'Sarah Whitford', 'Deactivate');
+  await getButton(page.getByRole('dialog'), 'Deactivate').click();
+
+  await page.getByRole('link', { name: /upcoming appointments to cancel or hand over/ }).click();
+
+  await expect(page.getByLabel('Counsellor').locator(':checked')).toHaveText(
+    'Sarah Whitford (deactivated)',
+  );
+});
+
 test('deactivation warns of unapproved notes', async ({ page, context, server, practice }) => {
   await chooseMemberAction(page, 'Sarah Whitford', 'Make an admin');
   await expect(page.getByText('Sarah Whitford is now an admin.')).toBeVisible();

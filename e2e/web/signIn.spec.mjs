@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures.mjs';
-import { enterCode, getButton, getHeading, signInOnWeb, submitPassword } from '../support/web.mjs';
+import {
+  enterCode,
+  getButton,
+  getHeading,
+  signInAgain,
+  signInOnWeb,
+  submitPassword,
+} from '../support/web.mjs';
 
 test.use({ scenario: 'empty' });
 
@@ -9,12 +16,6 @@ async function startTypingInvitation(page, server, practice) {
   await signInOnWeb(page, server, practice, 'practice');
   await getButton(page, 'Invite a colleague').click();
   await page.getByLabel('Full name').fill('Mei Tana');
-}
-
-async function signInAgain(page, practice) {
-  await page.getByLabel('Password', { exact: true }).fill(practice.password);
-  await getButton(page, 'Continue').click();
-  await enterCode(page, practice.code);
 }
 
 test('both factors can be entered by keyboard alone', async ({ page, server, practice }) => {

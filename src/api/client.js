@@ -50,6 +50,15 @@ function normalizeError({ response, code, message }) {
   return new ApiError({ ...response.data, status: response.status });
 }
 
+// With responseType 'blob', as in an export, the JSON of an error arrives as a Blob too.
+async function parseBlobError(axiosError) {
+  const { response } = axiosError;
+  if (response?.data?.type === 'application/json') {
+    response.data = JSON.parse(await response.data.text());
+  }
+  throw axiosError;
+}
+
 // A captive portal answers with status 200, which must not pass for a saved write.
 function rejectHtmlResponse(response) {
   if (response.headers['content-type']?.startsWith('text/html')) {
@@ -87,6 +96,7 @@ export function createApiClient({ baseUrl, getToken, onSessionExpired, adapter }
     { synchronous: true },
   );
 
+  apiClient.interceptors.response.use(null, parseBlobError);
   apiClient.interceptors.response.use(rejectHtmlResponse, axiosError => {
     const error = normalizeError(axiosError);
     const isCurrentSession = axiosError.config?.headers.Authorization === getAuthorization();

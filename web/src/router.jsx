@@ -1,6 +1,5 @@
-import { ModalsProvider } from '@mantine/modals';
-import { createBrowserRouter, Navigate, Outlet, ScrollRestoration } from 'react-router';
-import { CLIENT_ROUTES, PUBLIC_INTAKE_ROUTES } from './clientRoutes';
+import { createBrowserRouter, Navigate, ScrollRestoration } from 'react-router';
+import { LoadingState } from './components/LoadingState';
 import { StartupScreen } from './components/StartupScreen';
 import { AppLayout } from './layout/AppLayout';
 import { CrashPage } from './pages/CrashPage';
@@ -8,63 +7,64 @@ import { NotFoundPage } from './pages/NotFoundPage';
 import { AdminGate } from './session/AdminGate';
 import { SessionGate } from './session/SessionGate';
 
+// The skeleton shows while the calendar's bundle loads.
+function CalendarRedirect() {
+  return (
+    <>
+      <Navigate to="/calendar" replace />
+      <LoadingState />
+    </>
+  );
+}
+
+function createLazyRoute(path, exportName, importModule) {
+  return { path, lazy: { Component: async () => (await importModule())[exportName] } };
+}
+
+const ADMIN_ROUTES = [
+  createLazyRoute('audit-log', 'AuditLogPage', () => import('./pages/AuditLog/AuditLogPage')),
+  createLazyRoute('practice', 'PracticePage', () => import('./pages/Practice/PracticePage')),
+];
+
 const SIGNED_IN_ROUTES = [
-  { index: true, element: <Navigate to="/calendar" replace /> },
-  {
-    path: 'calendar',
-    lazy: { Component: async () => (await import('./pages/Calendar/CalendarPage')).CalendarPage },
-  },
-  ...CLIENT_ROUTES,
-  {
-    path: 'account',
-    lazy: { Component: async () => (await import('./pages/Account/AccountPage')).AccountPage },
-  },
-  {
-    Component: AdminGate,
-    children: [
-      {
-        path: 'audit-log',
-        lazy: {
-          Component: async () => (await import('./pages/AuditLog/AuditLogPage')).AuditLogPage,
-        },
-      },
-      {
-        path: 'practice',
-        lazy: {
-          Component: async () => (await import('./pages/Practice/PracticePage')).PracticePage,
-        },
-      },
-    ],
-  },
+  { index: true, Component: CalendarRedirect },
+  createLazyRoute('calendar', 'CalendarPage', () => import('./pages/Calendar/CalendarPage')),
+  createLazyRoute('clients', 'ClientsPage', () => import('./pages/Clients/ClientsPage')),
+  createLazyRoute('clients/import', 'ImportPage', () => import('./pages/ClientImport/ImportPage')),
+  createLazyRoute(
+    'clients/:clientId/:tab?',
+    'ClientRecordPage',
+    () => import('./pages/ClientRecord/ClientRecordPage'),
+  ),
+  createLazyRoute(
+    'intake-forms',
+    'IntakeFormsPage',
+    () => import('./pages/IntakeForms/IntakeFormsPage'),
+  ),
+  createLazyRoute(
+    'intake-forms/:formId',
+    'IntakeReviewPage',
+    () => import('./pages/IntakeForms/IntakeReviewPage'),
+  ),
+  createLazyRoute('account', 'AccountPage', () => import('./pages/Account/AccountPage')),
+  { Component: AdminGate, children: ADMIN_ROUTES },
   { path: '*', Component: NotFoundPage },
 ];
 
 const PUBLIC_ROUTES = [
-  ...PUBLIC_INTAKE_ROUTES,
-  {
-    path: 'invitation',
-    lazy: {
-      Component: async () => (await import('./pages/Invitation/InvitationPage')).InvitationPage,
-    },
-  },
+  createLazyRoute('intake', 'IntakePage', () => import('./pages/Intake/IntakePage')),
+  createLazyRoute(
+    'invitation',
+    'InvitationPage',
+    () => import('./pages/Invitation/InvitationPage'),
+  ),
 ];
 
-function PublicRoot() {
-  return (
-    <ModalsProvider>
-      <Outlet />
-    </ModalsProvider>
-  );
-}
-
-// The modals are inside the gate, so that an open one releases its focus trap with the session.
 function SignedInRoot() {
   return (
     <SessionGate>
-      <ModalsProvider>
-        <AppLayout />
-        <ScrollRestoration />
-      </ModalsProvider>
+      <AppLayout />
+      <ScrollRestoration />
     </SessionGate>
   );
 }
@@ -74,10 +74,7 @@ export const router = createBrowserRouter(
     {
       ErrorBoundary: CrashPage,
       HydrateFallback: StartupScreen,
-      children: [
-        { Component: PublicRoot, children: PUBLIC_ROUTES },
-        { Component: SignedInRoot, children: SIGNED_IN_ROUTES },
-      ],
+      children: [...PUBLIC_ROUTES, { Component: SignedInRoot, children: SIGNED_IN_ROUTES }],
     },
   ],
   { basename: '/app' },

@@ -2,13 +2,17 @@ import { Card, ThemeIcon } from '@mantine/core';
 import { Phone } from 'lucide-react';
 import { ListRow } from './ListRow';
 
+export function buildDialUrl(phone) {
+  return `tel:${phone.replace(/[^\d+]/g, '')}`;
+}
+
 export function CrisisLineList({ lines }) {
   return (
     <Card p={0}>
       {lines.map(({ label, phone }, index) => (
         <ListRow
           key={index}
-          href={`tel:${phone.replace(/[^\d+]/g, '')}`}
+          href={buildDialUrl(phone)}
           title={label}
           subtitle={phone}
           trailing={

@@ -1,28 +1,24 @@
-import { Button, Modal, Text } from '@mantine/core';
+import { Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useState } from 'react';
 import { useFocusRestore } from '../hooks/useFocusRestore';
 import { useIsPhoneWidth } from '../hooks/useIsPhoneWidth';
-import { useUnloadPrompt } from '../hooks/useUnsavedChangesPrompt';
-import { FormActions } from './FormActions';
+import { DiscardChangesModal } from './DiscardChangesModal';
+import { UnsavedChangesPrompt } from './UnsavedChangesPrompt';
 
-/** A modal for a form. While `isDirty`, Escape and the close button ask before discarding it. */
-export function FormModal({ opened, onClose, title, isDirty, size, children }) {
+/** A modal for a form. While `isDirty`, closing it or leaving the page asks first. */
+export function FormModal({ onClose, title, isDirty, size, children }) {
   const isPhoneWidth = useIsPhoneWidth();
   const [isConfirming, confirmation] = useDisclosure();
-  useUnloadPrompt(opened && isDirty);
-  useFocusRestore(opened);
-
-  function discardChanges() {
-    confirmation.close();
-    onClose();
-  }
+  const [isLeaving, setIsLeaving] = useState(false);
+  useFocusRestore();
 
   return (
     <>
       <Modal
-        opened={opened}
+        opened
         onClose={isDirty ? confirmation.open : onClose}
-        closeOnEscape={!isConfirming}
+        closeOnEscape={!isConfirming && !isLeaving}
         title={title}
         size={size}
         fullScreen={isPhoneWidth}
@@ -30,23 +26,8 @@ export function FormModal({ opened, onClose, title, isDirty, size, children }) {
       >
         {children}
       </Modal>
-      <Modal
-        opened={isConfirming}
-        onClose={confirmation.close}
-        title="Discard your changes?"
-        size="sm"
-        zIndex={250}
-      >
-        <Text>What you entered hasn’t been saved.</Text>
-        <FormActions>
-          <Button variant="default" onClick={confirmation.close} data-autofocus>
-            Keep editing
-          </Button>
-          <Button color="danger" onClick={discardChanges}>
-            Discard
-          </Button>
-        </FormActions>
-      </Modal>
+      {isDirty && <UnsavedChangesPrompt onOpenChange={setIsLeaving} />}
+      {isConfirming && <DiscardChangesModal onKeep={confirmation.close} onDiscard={onClose} />}
     </>
   );
 }

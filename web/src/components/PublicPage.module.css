@@ -8,6 +8,6 @@
 .content {
   width: 100%;
   margin: auto;
-  padding-block: 0.5rem 4rem;
+  padding-block: 1.5rem 4rem;
   overflow-wrap: anywhere;
 }

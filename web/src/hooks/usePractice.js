@@ -10,3 +10,8 @@ export function usePractice() {
     queryFn: () => fetchPractice(apiClient),
   });
 }
+
+/** 'Australia/Broken Hill' */
+export function formatTimeZone(timeZone) {
+  return timeZone.replaceAll('_', ' ');
+}

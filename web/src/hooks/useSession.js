@@ -7,6 +7,9 @@ import { showError } from '../notifications';
 
 export const CurrentUserContext = createContext(null);
 
+/** Undefined on a public page, and while the session has ended. */
+export const SessionIdContext = createContext(undefined);
+
 export function useCurrentUser() {
   return useContext(CurrentUserContext);
 }

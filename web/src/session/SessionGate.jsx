@@ -5,7 +5,7 @@ import { apiClient } from '../apiClient';
 import { ErrorState } from '../components/ErrorState';
 import { PublicPage } from '../components/PublicPage';
 import { StartupScreen } from '../components/StartupScreen';
-import { CurrentUserContext } from '../hooks/useSession';
+import { CurrentUserContext, SessionIdContext } from '../hooks/useSession';
 import { SignInPage } from '../pages/SignIn/SignInPage';
 import { SESSION_QUERY_KEY } from '../queryClient';
 import { useIdleTimeout } from './useIdleTimeout';
@@ -53,7 +53,9 @@ export function SessionGate({ children }) {
   }
   return (
     <CurrentUserContext value={user}>
-      <Activity mode={session ? 'visible' : 'hidden'}>{children}</Activity>
+      <SessionIdContext value={session?.sessionId}>
+        <Activity mode={session ? 'visible' : 'hidden'}>{children}</Activity>
+      </SessionIdContext>
       {!session && (
         <div data-session-ended>
           <SignInPage returningUser={user} />

@@ -16,6 +16,11 @@
   border-color: var(--color-control-border);
 }
 
+/* Hiding the page at the end of a session cancels the loader's exit transition. */
+.button:not([data-loading]) .buttonLoader {
+  display: none;
+}
+
 .card {
   border: 1px solid var(--color-border);
   background: var(--color-surface);
@@ -24,6 +29,10 @@
 
 .choice:not(:checked) {
   border-color: var(--color-text-secondary);
+}
+
+.choiceDescription {
+  margin-top: 0;
 }
 
 .input {
@@ -76,7 +85,8 @@
 }
 
 .notification {
-  border: 1px solid var(--color-border);
+  border: 1px solid var(--color-control-border);
+  box-shadow: 0 8px 24px light-dark(rgb(15 23 42 / 16%), rgb(0 0 0 / 60%));
 }
 
 .notificationIcon {

@@ -4,6 +4,7 @@
 
 body {
   background: var(--color-background);
+  overflow-wrap: break-word;
 }
 
 h1 {

@@ -102,7 +102,7 @@ export const theme = createTheme({
     },
     Button: {
       defaultProps: { size: 'md', radius: 'lg' },
-      classNames: { root: classes.button },
+      classNames: { root: classes.button, loader: classes.buttonLoader },
     },
     Card: {
       defaultProps: { radius: 'xl', padding: 'lg' },
@@ -110,11 +110,11 @@ export const theme = createTheme({
     },
     Checkbox: {
       defaultProps: { size: 'md', radius: 'xs', iconColor: ON_PRIMARY },
-      classNames: { input: classes.choice },
+      classNames: { input: classes.choice, description: classes.choiceDescription },
     },
     Radio: {
       defaultProps: { size: 'md', iconColor: ON_PRIMARY },
-      classNames: { radio: classes.choice },
+      classNames: { radio: classes.choice, description: classes.choiceDescription },
     },
     Drawer: {
       defaultProps: { closeButtonProps: { 'aria-label': 'Close', size: 44, iconSize: 20 } },

@@ -1,12 +1,12 @@
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { PasswordInput, Stack, TextInput } from '@mantine/core';
 import { hasLength, isNotEmpty, useForm } from '@mantine/form';
 import { startRegistration } from '@simplewebauthn/browser';
 import { useMutation } from '@tanstack/react-query';
 import { registerPasskey, startPasskeyRegistration } from '../../../../src/api/account';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { getErrorMessage } from '../../errors';
 import { getDeviceName } from '../../session/device';
 import { PASSWORD_ERRORS } from './passwordErrors';
@@ -42,7 +42,7 @@ export function AddPasskeyModal({ onClose, onAdded }) {
   });
 
   return (
-    <FormModal opened onClose={onClose} title="Add a passkey" isDirty={false}>
+    <FormModal onClose={onClose} title="Add a passkey">
       <Stack component="form" noValidate onSubmit={form.onSubmit(values => add.mutate(values))}>
         <TextInput label="Passkey name" autoComplete="off" {...form.getInputProps('name')} />
         <PasswordInput
@@ -55,11 +55,7 @@ export function AddPasskeyModal({ onClose, onAdded }) {
         {add.isError && !PASSWORD_ERRORS[add.error.code] && (
           <Notice color="danger">{getErrorMessage(add.error, ERROR_MESSAGES)}</Notice>
         )}
-        <FormActions>
-          <Button type="submit" loading={add.isPending}>
-            Create passkey
-          </Button>
-        </FormActions>
+        <SubmitActions label="Create passkey" mutation={add} onCancel={onClose} />
       </Stack>
     </FormModal>
   );

@@ -21,7 +21,7 @@ const DEVICE_KINDS = {
   web: { icon: Monitor, label: 'Web app' },
 };
 
-function getDeviceName({ deviceName, kind }) {
+function getDeviceLabel({ deviceName, kind }) {
   return deviceName || DEVICE_KINDS[kind].label;
 }
 
@@ -29,7 +29,7 @@ function SignOutDeviceModal({ device, onClose }) {
   const signOut = useMutation({
     mutationFn: () => signOutDevice(apiClient, device.id),
     onSuccess: () => {
-      showSuccess(`${getDeviceName(device)} has been signed out.`);
+      showSuccess(`${getDeviceLabel(device)} has been signed out.`);
       onClose();
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICES_QUERY_KEY }),
@@ -37,7 +37,7 @@ function SignOutDeviceModal({ device, onClose }) {
 
   return (
     <ConfirmModal
-      title={`Sign out ${getDeviceName(device)}?`}
+      title={`Sign out ${getDeviceLabel(device)}?`}
       confirmLabel="Sign it out"
       mutation={signOut}
       onClose={onClose}
@@ -57,7 +57,7 @@ function DeviceRow({ device, onSignOut }) {
   return (
     <ListRow
       leading={<IconTile icon={icon} />}
-      title={getDeviceName(device)}
+      title={getDeviceLabel(device)}
       subtitle={`${label} · ${device.isCurrent ? 'Active now' : formatDayAndTime(device.lastSeenAt, Date.now())}`}
       trailing={
         device.isCurrent ? (
@@ -66,7 +66,7 @@ function DeviceRow({ device, onSignOut }) {
           <Button
             variant="subtle"
             px="sm"
-            aria-label={`Sign out ${getDeviceName(device)}`}
+            aria-label={`Sign out ${getDeviceLabel(device)}`}
             onClick={onSignOut}
           >
             Sign out

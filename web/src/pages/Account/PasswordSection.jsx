@@ -5,7 +5,6 @@ import { useMutation } from '@tanstack/react-query';
 import { Lock } from 'lucide-react';
 import { changePassword } from '../../../../src/api/account';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -15,6 +14,7 @@ import {
   NewPasswordFields,
 } from '../../components/NewPasswordFields';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { Section } from '../../components/Section';
 import { getErrorMessage } from '../../errors';
 import { showSuccess } from '../../notifications';
@@ -43,7 +43,7 @@ function ChangePasswordModal({ onClose }) {
   });
 
   return (
-    <FormModal opened onClose={onClose} title="Change password" isDirty={false}>
+    <FormModal onClose={onClose} title="Change password">
       <Stack component="form" noValidate onSubmit={form.onSubmit(values => change.mutate(values))}>
         <PasswordInput
           label="Current password"
@@ -55,11 +55,7 @@ function ChangePasswordModal({ onClose }) {
         {change.isError && !PASSWORD_ERRORS[change.error.code] && (
           <Notice color="danger">{getErrorMessage(change.error)}</Notice>
         )}
-        <FormActions>
-          <Button type="submit" loading={change.isPending}>
-            Save password
-          </Button>
-        </FormActions>
+        <SubmitActions label="Save password" mutation={change} onCancel={onClose} />
       </Stack>
     </FormModal>
   );

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { ListRow } from '../../components/ListRow';
 import { useCounsellors } from '../../hooks/useCounsellors';
 import classes from './AuditLog.module.css';
-import { ACTIONS, describeEvent, getActorName, isRecordedLate } from './auditText';
+import { ACTIONS, describeDevice, describeEvent, getActorName, isRecordedLate } from './auditText';
 
 function formatEventTime(time) {
   return format(time, 'd MMM yyyy, h:mm:ss aaa');
@@ -68,7 +68,7 @@ function EventTable({ events, counsellors }) {
               <ClientLink event={event} />
             </Table.Td>
             <Table.Td className={classes.device} title={event.deviceId}>
-              {event.deviceId}
+              {describeDevice(event)}
             </Table.Td>
           </Table.Tr>
         ))}
@@ -85,7 +85,10 @@ function EventList({ events, counsellors }) {
       subtitle={
         <>
           <ClientLink event={event} />
-          {getActorName(event)} · <EventTime event={event} />
+          <div>
+            {getActorName(event)} · {describeDevice(event)}
+          </div>
+          <EventTime event={event} />
         </>
       }
       trailing={<ActionBadge event={event} />}

@@ -1,22 +1,15 @@
 import { NativeSelect, TextInput } from '@mantine/core';
 import { addDays } from 'date-fns/addDays';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { ClientSelect } from '../../components/ClientSelect';
 import { useClients } from '../../hooks/useClients';
 import { buildCounsellorOptions, useCounsellors } from '../../hooks/useCounsellors';
+import { parseCompleteDate } from '../../isoDates';
 import classes from './AuditLog.module.css';
 import { ACTIONS } from './auditText';
 
 export const NO_FILTERS = { userId: '', clientId: '', action: '', from: '', to: '' };
 
 const ACTION_OPTIONS = Object.entries(ACTIONS).map(([value, { label }]) => ({ value, label }));
-
-// A date input reports the year 0002, then 0020 and 0202, while 2027 is being typed.
-function parseCompleteDate(text = '') {
-  const date = parseISO(text);
-  return /^2[01]\d\d-/.test(text) && isValid(date) ? date : undefined;
-}
 
 export function buildApiFilter({ userId, clientId, action, from, to }) {
   const lastDay = parseCompleteDate(to);

@@ -17,7 +17,7 @@
 }
 
 .device {
-  max-width: 8rem;
+  max-width: 11rem;
   overflow: hidden;
   text-overflow: ellipsis;
 }

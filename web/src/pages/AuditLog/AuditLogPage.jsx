@@ -1,18 +1,19 @@
 import { Button, Text } from '@mantine/core';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import { Download, SearchX } from 'lucide-react';
 import { exportAuditLog, fetchAuditLogPage } from '../../../../src/api/auditLog';
 import { formatCount } from '../../../../src/utils/plural';
 import { apiClient } from '../../apiClient';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
-import { Notice } from '../../components/Notice';
+import { NextPageButton } from '../../components/NextPageButton';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { downloadBlob } from '../../download';
 import { getErrorMessage } from '../../errors';
 import { useSearchParamState } from '../../hooks/useSearchParamState';
+import { formatToday } from '../../isoDates';
 import { showError } from '../../notifications';
 import { AuditEvents } from './AuditEvents';
 import { AuditFilters, buildApiFilter, NO_FILTERS } from './AuditFilters';
@@ -37,17 +38,8 @@ function EventPages({ query, onClearFilters }) {
   return (
     <>
       <AuditEvents events={events} />
-      {query.isFetchNextPageError && <Notice color="danger">{getErrorMessage(query.error)}</Notice>}
-      {query.hasNextPage ? (
-        <Button
-          variant="light"
-          mx="auto"
-          loading={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}
-        >
-          Show older events
-        </Button>
-      ) : (
+      <NextPageButton query={query}>Show older events</NextPageButton>
+      {!query.hasNextPage && (
         <Text size="sm" c="dimmed" ta="center">
           {formatCount(events.length, 'event')} in all
         </Text>
@@ -70,7 +62,7 @@ export function AuditLogPage() {
   });
   const csvExport = useMutation({
     mutationFn: () => exportAuditLog(apiClient, filter),
-    onSuccess: blob => downloadBlob(blob, `audit-log-${format(Date.now(), 'yyyy-MM-dd')}.csv`),
+    onSuccess: blob => downloadBlob(blob, `audit-log-${formatToday()}.csv`),
     onError: error => showError(getErrorMessage(error)),
   });
 
@@ -90,6 +82,7 @@ export function AuditLogPage() {
       }
     >
       <AuditFilters params={params} onChange={updateParams} />
+      <TimeZoneNote />
       <QueryState query={eventsQuery} skeleton={<LoadingState rowCount={8} />}>
         {() => <EventPages query={eventsQuery} onClearFilters={() => updateParams(NO_FILTERS)} />}
       </QueryState>

@@ -66,6 +66,13 @@ export function getActorName({ userName, clientId }) {
   return userName ?? (clientId ? 'The client' : 'Server operator');
 }
 
+export function describeDevice({ userId, clientId, deviceName }) {
+  if (userId === null) {
+    return clientId ? 'Intake link' : 'Server';
+  }
+  return deviceName || 'Unnamed device';
+}
+
 /** Whether a phone queued the event without a connection and sent it later. */
 export function isRecordedLate({ at, recordedAt }) {
   return new Date(recordedAt) - new Date(at) > OFFLINE_DELAY_MS;

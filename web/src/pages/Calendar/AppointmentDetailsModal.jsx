@@ -28,7 +28,12 @@ export function AppointmentDetailsModal({ appointment, onClose }) {
         <Text>{EXPLANATIONS[appointment.status]}</Text>
       </Stack>
       <FormActions>
-        <Button component={Link} to={`/clients/${appointment.client.id}`} variant="light">
+        <Button
+          component={Link}
+          to={`/clients/${appointment.client.id}`}
+          variant="light"
+          data-autofocus
+        >
           Open client record
         </Button>
       </FormActions>

@@ -7,6 +7,7 @@ import { apiClient } from '../../apiClient';
 import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { showSuccess } from '../../notifications';
 import { ClientField, DetailFields, RecurrenceFields, ScopeField } from './AppointmentFields';
 import {
@@ -39,6 +40,8 @@ export function AppointmentFormModal({ appointment, defaults, onClose, onSaved }
     },
   });
 
+  const isSeries = Boolean(form.values.intervalWeeks || appointment?.seriesId);
+
   if (isCancelling) {
     return (
       <CancelAppointmentModal
@@ -50,7 +53,6 @@ export function AppointmentFormModal({ appointment, defaults, onClose, onSaved }
   }
   return (
     <FormModal
-      opened
       onClose={onClose}
       title={appointment?.client.fullName ?? 'New appointment'}
       isDirty={form.isDirty()}
@@ -72,6 +74,7 @@ export function AppointmentFormModal({ appointment, defaults, onClose, onSaved }
         <DetailFields form={form} />
         {!appointment && <RecurrenceFields form={form} />}
         {appointment?.seriesId && <ScopeField {...form.getInputProps('scope')} />}
+        <TimeZoneNote practiceRule={isSeries && 'A series follows daylight saving in'} />
         {save.isError && <Notice color="danger">{describeAppointmentError(save.error)}</Notice>}
         <FormActions>
           {appointment && (

@@ -1,14 +1,7 @@
 import { Button, Card } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { isPast } from 'date-fns/isPast';
-import {
-  CircleCheck,
-  ClipboardCheck,
-  FileClock,
-  HeartHandshake,
-  MicOff,
-  Sparkles,
-} from 'lucide-react';
+import { CircleCheck, ClipboardCheck, FileClock, MicOff } from 'lucide-react';
 import { useState } from 'react';
 import { fetchAttentionItems } from '../../../../src/api/appointments';
 import { CONSENT_LABELS } from '../../../../src/utils/consents';
@@ -20,9 +13,10 @@ import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
+import { CONSENT_ICONS } from '../../consentIcons';
 
 const COLLAPSED_ROW_COUNT = 8;
-const CONSENT_ICONS = { treatment: HeartHandshake, recording: MicOff, aiProcessing: Sparkles };
+const EXPIRY_ICONS = { ...CONSENT_ICONS, recording: MicOff };
 
 function buildRows({ consents, intakeForms, awaitingSummaryCount }) {
   const summaryRow = {
@@ -37,7 +31,7 @@ function buildRows({ consents, intakeForms, awaitingSummaryCount }) {
     to: `/intake-forms/${id}`,
   }));
   const consentRows = consents.map(({ clientId, clientName, kind, expiresAt }) => ({
-    icon: CONSENT_ICONS[kind],
+    icon: EXPIRY_ICONS[kind],
     color: 'warning',
     title: clientName,
     subtitle: `${CONSENT_LABELS[kind]} consent ${

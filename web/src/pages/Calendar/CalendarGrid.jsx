@@ -10,11 +10,12 @@ import { Check, Mic, Repeat } from 'lucide-react';
 import { useMemo } from 'react';
 import { updateAppointments } from '../../../../src/api/appointments';
 import { apiClient } from '../../apiClient';
+import { formatIsoDate } from '../../isoDates';
 import { showError, showSuccess } from '../../notifications';
 import { describeAppointmentError, formatAppointmentTime, STATUS_BADGES } from './appointmentText';
 import classes from './CalendarGrid.module.css';
-import { formatIsoDate, getVisibleHours } from './calendarPeriod';
-import { getBrowserTimeZone, useAppointmentMutation } from './useCalendar';
+import { getVisibleHours } from './calendarPeriod';
+import { useAppointmentMutation } from './useCalendar';
 
 const PLUGINS = [dayGridPlugin, timeGridPlugin, interactionPlugin];
 const GRID_VIEWS = { day: 'timeGridDay', week: 'timeGridWeek', month: 'dayGridMonth' };
@@ -76,7 +77,6 @@ function useEventChange() {
         type,
         startsAt: event.start.toISOString(),
         endsAt: event.end.toISOString(),
-        timeZone: getBrowserTimeZone(),
       });
     },
     onSuccess: (_, { event }) => {

@@ -1,30 +1,17 @@
-import {
-  Button,
-  Checkbox,
-  Group,
-  NativeSelect,
-  SegmentedControl,
-  Stack,
-  Text,
-} from '@mantine/core';
-import { ChevronLeft, ChevronRight, Globe, Plus } from 'lucide-react';
+import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack } from '@mantine/core';
+import { ChevronLeft, ChevronRight, Plus } from 'lucide-react';
 import { useMemo, useState } from 'react';
 import { Page } from '../../components/Page';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { buildCounsellorOptions, useCounsellors } from '../../hooks/useCounsellors';
-import { usePractice } from '../../hooks/usePractice';
+import { formatIsoDate } from '../../isoDates';
 import { AppointmentDetailsModal } from './AppointmentDetailsModal';
 import { AppointmentFormModal } from './AppointmentFormModal';
 import { AttentionPanel } from './AttentionPanel';
 import classes from './CalendarPage.module.css';
-import {
-  formatIsoDate,
-  formatPeriodTitle,
-  isWeekendShown,
-  shiftDate,
-  VIEWS,
-} from './calendarPeriod';
+import { formatPeriodTitle, isWeekendShown, shiftDate, VIEWS } from './calendarPeriod';
 import { Schedule } from './Schedule';
-import { getBrowserTimeZone, useCalendar } from './useCalendar';
+import { useCalendar } from './useCalendar';
 
 function PeriodButtons({ view, date, onDateChange }) {
   return (
@@ -49,22 +36,6 @@ function PeriodButtons({ view, date, onDateChange }) {
         <ChevronRight size={18} />
       </Button>
     </Button.Group>
-  );
-}
-
-function TimeZoneNote() {
-  const { data: practice } = usePractice();
-  const browserTimeZone = getBrowserTimeZone();
-  if (!practice || practice.timeZone === browserTimeZone) {
-    return null;
-  }
-  return (
-    <Group gap={6} c="dimmed" wrap="nowrap">
-      <Globe size={16} />
-      <Text size="sm">
-        Times are in this device’s time zone, {browserTimeZone.replaceAll('_', ' ')}.
-      </Text>
-    </Group>
   );
 }
 

@@ -8,8 +8,7 @@ import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { formatIsoDate } from './calendarPeriod';
-import { getBrowserTimeZone } from './useCalendar';
+import { formatIsoDate, parseCompleteDate } from '../../isoDates';
 
 const DEFAULT_DURATION_MINUTES = 50;
 const DEFAULT_START_HOUR = 9;
@@ -18,7 +17,7 @@ const validateOccurrenceCount = isInRange({ min: 2, max: 52 }, 'Enter 2 to 52 se
 
 export const APPOINTMENT_RULES = {
   clientId: isNotEmpty('Choose a client.'),
-  date: date => (/^2[01]\d\d-/.test(date) ? null : 'Enter a date.'),
+  date: date => (parseCompleteDate(date) ? null : 'Enter a date.'),
   time: isNotEmpty('Enter a start time.'),
   durationMinutes: isInRange({ min: 5, max: 480 }, 'Enter 5 to 480 minutes.'),
   type: hasLength({ min: 1, max: 200 }, 'Enter a type of up to 200 characters.'),
@@ -70,7 +69,6 @@ function buildDetails({ counsellorId, date, time, durationMinutes, type }) {
     type,
     startsAt: start.toISOString(),
     endsAt: addMinutes(start, durationMinutes).toISOString(),
-    timeZone: getBrowserTimeZone(),
   };
 }
 

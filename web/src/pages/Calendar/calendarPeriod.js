@@ -23,10 +23,6 @@ export const VIEWS = [
   { value: 'month', label: 'Month' },
 ];
 
-export function formatIsoDate(date) {
-  return format(date, 'yyyy-MM-dd');
-}
-
 export function shiftDate(view, date, periodCount) {
   return add(date, { [DURATION_UNITS[view]]: periodCount });
 }

@@ -1,17 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfToday } from 'date-fns/startOfToday';
 import { fetchAppointments } from '../../../../src/api/appointments';
 import { apiClient } from '../../apiClient';
 import { useIsPhoneWidth } from '../../hooks/useIsPhoneWidth';
 import { useSearchParamState } from '../../hooks/useSearchParamState';
 import { useCurrentUser } from '../../hooks/useSession';
+import { parseCompleteDate } from '../../isoDates';
 import { getPeriod, VIEWS } from './calendarPeriod';
-
-export function getBrowserTimeZone() {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
 
 /** The view, date and counsellor in the URL, and the query of their appointments. */
 export function useCalendar() {
@@ -20,8 +15,7 @@ export function useCalendar() {
   const defaultView = useIsPhoneWidth() ? 'day' : 'week';
 
   const view = VIEWS.some(({ value }) => value === params.view) ? params.view : defaultView;
-  const requestedDate = parseISO(params.date ?? '');
-  const date = isValid(requestedDate) ? requestedDate : startOfToday();
+  const date = parseCompleteDate(params.date) ?? startOfToday();
   const counsellorId = params.counsellorId ?? user.id;
 
   const { start, end } = getPeriod(view, date);

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { CircleCheck, FileSpreadsheet } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 
 import { MAX_UPLOAD_BYTES } from '../../../../src/api/clientAdmin';
 import { formatCount } from '../../../../src/utils/plural';
@@ -26,7 +26,7 @@ export function ImportPage() {
     try {
       // A copy, so that what is imported is what was previewed even if the file changes on disk.
       const content = new Blob([await file.arrayBuffer()]);
-      setUpload({ id: generateUuid(), name: file.name, content });
+      setUpload({ id: createUuid(), name: file.name, content });
       setFileError(null);
     } catch {
       setFileError({ code: 'file_unreadable' });

@@ -9,9 +9,9 @@ import { formatDetail } from '../Clients/clientDetails';
 const PAGE_SIZE = 25;
 
 const OUTCOMES = {
-  ready: { label: 'Ready', tone: 'success' },
-  duplicate: { label: 'Duplicate', tone: 'neutral' },
-  problem: { label: 'Problem', tone: 'warning' },
+  ready: { label: 'Ready', color: 'success' },
+  duplicate: { label: 'Duplicate', color: 'neutral' },
+  problem: { label: 'Problem', color: 'warning' },
 };
 
 const FILTERS = [
@@ -142,8 +142,8 @@ function RowList({ rows }) {
 }
 
 function OutcomeBadge({ row }) {
-  const { label, tone } = OUTCOMES[row.outcome];
-  return <Badge color={tone}>{label}</Badge>;
+  const { label, color } = OUTCOMES[row.outcome];
+  return <Badge color={color}>{label}</Badge>;
 }
 
 function Messages({ row }) {

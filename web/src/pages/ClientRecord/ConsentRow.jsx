@@ -8,7 +8,7 @@ import {
 } from '../../../../src/utils/consents';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { CONSENT_ICONS } from './consentIcons';
+import { CONSENT_ICONS } from '../../consentIcons';
 
 export function ConsentRow({ kind, consents }) {
   const state = getConsentState(consents, kind, Date.now());

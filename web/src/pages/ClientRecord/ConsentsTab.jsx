@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useClientMutation } from '../../hooks/useClientMutation';
 import { showSuccess } from '../../notifications';
-import { CONSENT_ICONS } from './consentIcons';
+import { CONSENT_ICONS } from '../../consentIcons';
 import { ConsentRow } from './ConsentRow';
 import { GrantConsentModal } from './GrantConsentModal';
 
@@ -92,7 +92,7 @@ function ConsentCard({ client, kind }) {
     mutationFn: () => revokeConsent(apiClient, client.id, kind),
     onSuccess: () => {
       revokeModal.close();
-      showSuccess(`${label} consent revoked`);
+      showSuccess(`${label} consent revoked.`);
     },
   });
 

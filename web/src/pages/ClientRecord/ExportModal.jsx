@@ -1,17 +1,25 @@
-import { Button, Checkbox, Radio, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { Checkbox, Radio, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { Download } from 'lucide-react';
 
 import { exportClientRecord } from '../../../../src/api/exports';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { downloadBlob } from '../../download';
 import { getErrorMessage } from '../../errors';
+import { formatToday } from '../../isoDates';
 import { showSuccess } from '../../notifications';
-import { getToday } from '../Clients/clientDetails';
+
+function describeExportError(error, client) {
+  if (error.code !== 'document_unreadable') {
+    return getErrorMessage(error);
+  }
+  const document = client.documents.find(({ id }) => id === error.details.documentId);
+  const name = document ? `“${document.title}”` : 'One of the documents';
+  return `${name} is missing or damaged on the server, so nothing was exported. Ask whoever runs your Stillnote server to restore it. The PDF export still works.`;
+}
 
 export function ExportModal({ client, onClose }) {
   const form = useForm({
@@ -34,14 +42,14 @@ export function ExportModal({ client, onClose }) {
         endsOn: values.endsOn || null,
       }),
     onSuccess: (blob, { format }) => {
-      downloadBlob(blob, `client-record-${getToday()}.${format}`);
+      downloadBlob(blob, `client-record-${formatToday()}.${format}`);
       onClose();
-      showSuccess('Record exported');
+      showSuccess('Record exported.');
     },
   });
 
   return (
-    <FormModal opened onClose={onClose} title="Export record" size="lg">
+    <FormModal onClose={onClose} title="Export record" size="lg">
       <form onSubmit={form.onSubmit(values => exportRecord.mutate(values))}>
         <Stack gap="lg">
           <Radio.Group label="Format" {...form.getInputProps('format')}>
@@ -78,21 +86,10 @@ export function ExportModal({ client, onClose }) {
             recorded in the audit log.
           </Notice>
           {exportRecord.isError && (
-            <Notice color="danger">{getErrorMessage(exportRecord.error)}</Notice>
+            <Notice color="danger">{describeExportError(exportRecord.error, client)}</Notice>
           )}
         </Stack>
-        <FormActions>
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button
-            type="submit"
-            leftSection={<Download size={18} />}
-            loading={exportRecord.isPending}
-          >
-            Download
-          </Button>
-        </FormActions>
+        <SubmitActions label="Download" mutation={exportRecord} onCancel={onClose} />
       </form>
     </FormModal>
   );

@@ -1,16 +1,17 @@
-import { Button, Stack, Text, TextInput } from '@mantine/core';
+import { Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 
 import { grantConsent } from '../../../../src/api/clientAdmin';
 import { CONSENT_LABELS } from '../../../../src/utils/consents';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
+import { TimeZoneNote } from '../../components/TimeZoneNote';
 import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
+import { formatToday } from '../../isoDates';
 import { showSuccess } from '../../notifications';
-import { getToday } from '../Clients/clientDetails';
 
 const PAST_EXPIRY_MESSAGE = 'Choose today or a later day.';
 
@@ -19,7 +20,7 @@ export function GrantConsentModal({ client, kind, onClose }) {
   const form = useForm({
     initialValues: { expiresOn: '' },
     validate: {
-      expiresOn: date => (date && date < getToday() ? PAST_EXPIRY_MESSAGE : null),
+      expiresOn: date => (date && date < formatToday() ? PAST_EXPIRY_MESSAGE : null),
     },
   });
   const grant = useClientMutation({
@@ -30,12 +31,12 @@ export function GrantConsentModal({ client, kind, onClose }) {
       }),
     onSuccess: () => {
       onClose();
-      showSuccess(`${label} consent recorded`);
+      showSuccess(`${label} consent recorded.`);
     },
   });
 
   return (
-    <FormModal opened onClose={onClose} title={`${label} consent`} isDirty={form.isDirty()}>
+    <FormModal onClose={onClose} title={`${label} consent`} isDirty={form.isDirty()}>
       <form onSubmit={form.onSubmit(values => grant.mutate(values))}>
         <Stack>
           <Text>
@@ -49,6 +50,7 @@ export function GrantConsentModal({ client, kind, onClose }) {
             data-autofocus
             {...form.getInputProps('expiresOn')}
           />
+          <TimeZoneNote practiceRule="The last day ends at midnight in" />
           {grant.isError && (
             <Notice color="danger">
               {getErrorMessage(grant.error, {
@@ -57,14 +59,7 @@ export function GrantConsentModal({ client, kind, onClose }) {
             </Notice>
           )}
         </Stack>
-        <FormActions>
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={grant.isPending}>
-            Record consent
-          </Button>
-        </FormActions>
+        <SubmitActions label="Record consent" mutation={grant} onCancel={onClose} />
       </form>
     </FormModal>
   );

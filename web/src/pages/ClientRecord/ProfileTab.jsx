@@ -79,12 +79,12 @@ function StatusButton({ client }) {
     mutationFn: () => updateClient(apiClient, client.id, { status: 'closed' }),
     onSuccess: () => {
       confirmation.close();
-      showSuccess('File closed');
+      showSuccess('File closed.');
     },
   });
   const reopen = useClientMutation({
     mutationFn: () => updateClient(apiClient, client.id, { status: 'active' }),
-    onSuccess: () => showSuccess('File reopened'),
+    onSuccess: () => showSuccess('File reopened.'),
     onError: error => showError(getErrorMessage(error)),
   });
 

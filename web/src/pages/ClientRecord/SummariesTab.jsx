@@ -1,13 +1,12 @@
-import { Accordion, Button, Stack } from '@mantine/core';
+import { Accordion, Stack } from '@mantine/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { FileText } from 'lucide-react';
 
 import { fetchSummaryPage } from '../../../../src/api/clientAdmin';
 import { apiClient } from '../../apiClient';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { NextPageButton } from '../../components/NextPageButton';
 import { QueryState } from '../../components/QueryState';
-import { getErrorMessage } from '../../errors';
 import { SummaryItem } from './SummaryItem';
 import classes from './SummaryItem.module.css';
 
@@ -43,19 +42,7 @@ export function SummariesTab({ client }) {
                 <SummaryItem key={summary.id} summary={summary} />
               ))}
             </Accordion>
-            {query.isFetchNextPageError && (
-              <Notice color="danger">{getErrorMessage(query.error)}</Notice>
-            )}
-            {query.hasNextPage && (
-              <Button
-                variant="light"
-                mx="auto"
-                loading={query.isFetchingNextPage}
-                onClick={() => query.fetchNextPage()}
-              >
-                Show earlier summaries
-              </Button>
-            )}
+            <NextPageButton query={query}>Show earlier summaries</NextPageButton>
           </Stack>
         )
       }

@@ -1,15 +1,15 @@
-import { Button, Card, Stack, TextInput } from '@mantine/core';
+import { Card, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import { FileUp } from 'lucide-react';
 
 import { uploadDocument } from '../../../../src/api/clientAdmin';
 import { formatFileSize } from '../../../../src/utils/fileSize';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
 import { showSuccess } from '../../notifications';
@@ -38,13 +38,12 @@ export function UploadModal({ client, file, onClose }) {
     mutationFn: ({ title }) => uploadDocument(apiClient, client.id, { title, file }),
     onSuccess: () => {
       onClose();
-      showSuccess('Document added');
+      showSuccess('Document added.');
     },
   });
 
   return (
     <FormModal
-      opened
       onClose={onClose}
       title={`Add to ${client.fullName}’s file`}
       isDirty={form.isDirty()}
@@ -70,14 +69,7 @@ export function UploadModal({ client, file, onClose }) {
             <Notice color="danger">{getErrorMessage(upload.error, ERROR_MESSAGES)}</Notice>
           )}
         </Stack>
-        <FormActions>
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={upload.isPending}>
-            Add document
-          </Button>
-        </FormActions>
+        <SubmitActions label="Add document" mutation={upload} onCancel={onClose} />
       </form>
     </FormModal>
   );

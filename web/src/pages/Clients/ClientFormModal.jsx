@@ -1,14 +1,17 @@
-import { Button, Stack, Text, TextInput } from '@mantine/core';
+import { Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
+import { flushSync } from 'react-dom';
 import { useNavigate } from 'react-router';
 
 import { createClient, updateClient } from '../../../../src/api/clientAdmin';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
+import { findSameNameClient } from '../../clientSearch';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
+import { useClients } from '../../hooks/useClients';
 import { showSuccess } from '../../notifications';
 import {
   DETAIL_LABELS,
@@ -18,7 +21,6 @@ import {
   showFieldErrors,
 } from './clientDetails';
 import { PersonFields } from './PersonFields';
-import { useSameNameClient } from './useSameNameClient';
 
 const FIELDS = Object.keys(DETAIL_LABELS);
 
@@ -29,7 +31,8 @@ export function ClientFormModal({ client, onClose }) {
     initialValues: Object.fromEntries(FIELDS.map(field => [field, client?.[field] ?? ''])),
     validate: DETAIL_VALIDATORS,
   });
-  const sameNameClient = useSameNameClient(form.values.fullName, client?.id);
+  const { data: clients = [] } = useClients();
+  const sameNameClient = findSameNameClient(clients, form.values.fullName, client?.id);
 
   const save = useClientMutation({
     mutationFn: values => {
@@ -45,8 +48,9 @@ export function ClientFormModal({ client, onClose }) {
         : createClient(apiClient, changes);
     },
     onSuccess: createdClient => {
-      onClose();
-      showSuccess(client ? 'Details saved' : 'Client added');
+      // The modal has to unmount first, or its unsaved changes prompt would block the navigation.
+      flushSync(onClose);
+      showSuccess(client ? 'Details saved.' : 'Client added.');
       if (!client) {
         navigate(`/clients/${createdClient.id}`);
       }
@@ -56,7 +60,6 @@ export function ClientFormModal({ client, onClose }) {
 
   return (
     <FormModal
-      opened
       onClose={onClose}
       title={client ? 'Edit details' : 'New client'}
       isDirty={form.isDirty()}
@@ -88,14 +91,7 @@ export function ClientFormModal({ client, onClose }) {
           )}
           {save.isError && <Notice color="danger">{getErrorMessage(save.error)}</Notice>}
         </Stack>
-        <FormActions>
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={save.isPending}>
-            {client ? 'Save' : 'Add client'}
-          </Button>
-        </FormActions>
+        <SubmitActions label={client ? 'Save' : 'Add client'} mutation={save} onCancel={onClose} />
       </form>
     </FormModal>
   );

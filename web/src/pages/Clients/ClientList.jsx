@@ -1,33 +1,25 @@
 import { Badge, Card, Group, SegmentedControl, Stack, Text, TextInput } from '@mantine/core';
 import { Search, SearchX, Users } from 'lucide-react';
-import { useState } from 'react';
 
-import { formatDayAndTime } from '../../../../src/utils/dates';
 import { formatCount } from '../../../../src/utils/plural';
+import { describeSearchResult, searchClients } from '../../clientSearch';
 import { EmptyState } from '../../components/EmptyState';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { ListRow } from '../../components/ListRow';
 import { Pager } from '../../components/Pager';
-import { searchClients } from './useSearchableClients';
+import { useHistoryEntryState } from '../../hooks/useHistoryEntryState';
 
 const PAGE_SIZE = 50;
+const INITIAL_FILTER = { searchText: '', status: 'active', pageIndex: 0 };
 
 const STATUS_OPTIONS = [
   { value: 'active', label: 'Active' },
   { value: 'closed', label: 'Closed' },
 ];
 
-function describeClient({ pronouns, nextAppointmentAt }) {
-  const booking = nextAppointmentAt
-    ? `Next: ${formatDayAndTime(nextAppointmentAt, Date.now())}`
-    : 'Nothing booked';
-  return [pronouns, booking].filter(Boolean).join(' · ');
-}
-
 export function ClientList({ clients }) {
-  const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState('active');
-  const [pageIndex, setPageIndex] = useState(0);
+  const [filter, setFilter] = useHistoryEntryState(INITIAL_FILTER);
+  const { searchText, status, pageIndex } = filter;
 
   // A search covers closed files too, so that a returning client is found rather than added twice.
   const isSearching = searchText.trim() !== '';
@@ -36,19 +28,8 @@ export function ClientList({ clients }) {
     : clients.filter(client => client.status === status);
   const start = pageIndex * PAGE_SIZE;
 
-  function changeSearchText(event) {
-    setSearchText(event.target.value);
-    setPageIndex(0);
-  }
-
-  function changeStatus(nextStatus) {
-    setStatus(nextStatus);
-    setSearchText('');
-    setPageIndex(0);
-  }
-
   function changePage(nextPageIndex) {
-    setPageIndex(nextPageIndex);
+    setFilter({ ...filter, pageIndex: nextPageIndex });
     window.scrollTo(0, 0);
   }
 
@@ -64,14 +45,14 @@ export function ClientList({ clients }) {
           flex="1 1 20rem"
           maw={{ sm: 420 }}
           value={searchText}
-          onChange={changeSearchText}
+          onChange={event => setFilter({ status, searchText: event.target.value, pageIndex: 0 })}
         />
         {!isSearching && (
           <SegmentedControl
             aria-label="Status"
             data={STATUS_OPTIONS}
             value={status}
-            onChange={changeStatus}
+            onChange={nextStatus => setFilter({ ...INITIAL_FILTER, status: nextStatus })}
           />
         )}
         <Text role="status" size="sm" c="dimmed" ml="auto">
@@ -88,7 +69,7 @@ export function ClientList({ clients }) {
               to={`/clients/${client.id}`}
               leading={<InitialsAvatar name={client.fullName} />}
               title={client.fullName}
-              subtitle={describeClient(client)}
+              subtitle={describeSearchResult(client)}
               trailing={client.status === 'closed' && <Badge color="neutral">Closed</Badge>}
             />
           ))}

@@ -7,12 +7,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { useClients } from '../../hooks/useClients';
 import { ClientFormModal } from './ClientFormModal';
 import { ClientList } from './ClientList';
-import { useSearchableClients } from './useSearchableClients';
 
 export function ClientsPage() {
-  const query = useSearchableClients();
+  const query = useClients();
   const [isCreating, creation] = useDisclosure();
 
   return (

@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import { formatDate } from '../../../../src/utils/dates';
+import { formatToday } from '../../isoDates';
 
 const EARLIEST_DATE_OF_BIRTH = '1900-01-01';
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
@@ -23,11 +22,6 @@ export const MAX_DETAIL_LENGTHS = {
   emergencyContact: 500,
 };
 
-/** Today in the format of a date input's value. */
-export function getToday() {
-  return format(new Date(), 'yyyy-MM-dd');
-}
-
 export function formatDetail(details, field) {
   const value = details[field];
   return field === 'dateOfBirth' && value ? formatDate(value) : value;
@@ -43,7 +37,7 @@ export function validatePhone(phone) {
 export const DETAIL_VALIDATORS = {
   fullName: fullName => (fullName.trim() ? null : 'Enter a name.'),
   dateOfBirth: date =>
-    date && (date < EARLIEST_DATE_OF_BIRTH || date > getToday())
+    date && (date < EARLIEST_DATE_OF_BIRTH || date > formatToday())
       ? 'Enter a date between 1900 and today.'
       : null,
   phone: validatePhone,
@@ -54,7 +48,10 @@ export const DETAIL_VALIDATORS = {
 };
 
 export function focusFirstError(form, errors) {
-  form.getInputNode(Object.keys(errors)[0])?.focus();
+  const [field] = Object.keys(errors);
+  if (field) {
+    form.getInputNode(field)?.focus();
+  }
 }
 
 /** Shows the server's validation errors beside their fields; its email check is the stricter. */

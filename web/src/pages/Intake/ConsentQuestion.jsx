@@ -1,7 +1,7 @@
 import { Card, Group, List, Radio, SimpleGrid, Text } from '@mantine/core';
 
 import { IconTile } from '../../components/IconTile';
-import { CONSENT_ICONS } from '../ClientRecord/consentIcons';
+import { CONSENT_ICONS } from '../../consentIcons';
 import classes from './ConsentQuestion.module.css';
 
 const OPTIONS = [

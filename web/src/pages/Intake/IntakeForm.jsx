@@ -7,8 +7,8 @@ import { CONSENT_KINDS } from '../../../../src/utils/consents';
 import { apiClient } from '../../apiClient';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
+import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt';
 import { getErrorMessage } from '../../errors';
-import { useUnloadPrompt } from '../../hooks/useUnsavedChangesPrompt';
 import {
   DETAIL_VALIDATORS,
   focusFirstError,
@@ -59,7 +59,6 @@ export function IntakeForm({ token, blankForm, onSent }) {
       consents: mapConsentKinds(() => answer => (answer ? null : 'Please choose yes or no.')),
     },
   });
-  useUnloadPrompt(form.isDirty());
 
   const submit = useMutation({
     mutationFn: values =>
@@ -150,6 +149,7 @@ export function IntakeForm({ token, blankForm, onSent }) {
           </Button>
         </Stack>
       </Stack>
+      {form.isDirty() && <UnsavedChangesPrompt />}
     </form>
   );
 }

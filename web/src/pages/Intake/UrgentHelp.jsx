@@ -1,4 +1,5 @@
 import { Anchor, Card, Group, Text } from '@mantine/core';
+import { buildDialUrl } from '../../components/CrisisLineList';
 
 const VISIBLE_LINE_COUNT = 3;
 
@@ -11,7 +12,7 @@ export function UrgentHelp({ crisisLines }) {
       </Text>
       <div>
         {crisisLines.slice(0, VISIBLE_LINE_COUNT).map(({ label, phone }, index) => (
-          <Anchor key={index} href={`tel:${phone.replace(/[^\d+]/g, '')}`} display="block">
+          <Anchor key={index} href={buildDialUrl(phone)} display="block">
             <Group component="span" justify="space-between" wrap="nowrap" mih={44}>
               <Text span fw={600} c="var(--color-text)">
                 {label}

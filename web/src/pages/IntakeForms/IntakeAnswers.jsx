@@ -6,7 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { UserText } from '../../components/UserText';
-import { CONSENT_ICONS } from '../ClientRecord/consentIcons';
+import { CONSENT_ICONS } from '../../consentIcons';
 import { DETAIL_LABELS, formatDetail } from '../Clients/clientDetails';
 
 const EFFECT_DESCRIPTIONS = {

@@ -11,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
-import { getErrorMessage } from '../../errors';
 import { useClientMutation } from '../../hooks/useClientMutation';
 import { showSuccess } from '../../notifications';
 import { IntakeLinkModal } from './IntakeLinkModal';
@@ -23,10 +22,6 @@ const GROUPS = [
   { title: 'Waiting for the client', statuses: ['sent'] },
   { title: 'Recently reviewed', statuses: ['accepted', 'dismissed'] },
 ];
-
-const ERROR_MESSAGES = {
-  invalid_state: 'This link has just been used or cancelled. Reload the page to see which.',
-};
 
 export function IntakeFormsPage() {
   const query = useIntakeForms();
@@ -85,7 +80,7 @@ function FormGroup({ title, forms }) {
             }
             trailing={
               hasAnswers(form) ? (
-                <Badge color={INTAKE_STATUSES[form.status].tone}>
+                <Badge color={INTAKE_STATUSES[form.status].color}>
                   {INTAKE_STATUSES[form.status].label}
                 </Badge>
               ) : (
@@ -103,7 +98,7 @@ function CancelLinkButton({ form }) {
   const [isConfirming, confirmation] = useDisclosure();
   const cancel = useClientMutation({
     mutationFn: () => cancelIntakeLink(apiClient, form.id),
-    onSuccess: () => showSuccess('Link cancelled'),
+    onSuccess: () => showSuccess('Link cancelled.'),
   });
 
   return (
@@ -121,7 +116,6 @@ function CancelLinkButton({ form }) {
           confirmLabel="Cancel link"
           cancelLabel="Keep link"
           mutation={cancel}
-          describeError={error => getErrorMessage(error, ERROR_MESSAGES)}
           onClose={confirmation.close}
         >
           {form.client.fullName} won’t be able to use it. You can create a new one at any time.

@@ -29,8 +29,9 @@ export function IntakeLinkModal({ client, onClose }) {
   });
 
   return (
-    <FormModal opened onClose={onClose} title="New intake link" size="lg">
-      <form onSubmit={form.onSubmit(values => create.mutate(values))}>
+    <FormModal onClose={onClose} title="New intake link" size="lg">
+      {/* Enter in the link's field submits too, and a second link would cancel the copied one. */}
+      <form onSubmit={form.onSubmit(values => !create.isSuccess && create.mutate(values))}>
         <Stack>
           {client ? (
             <Text fw={700}>For {client.fullName}</Text>

@@ -17,10 +17,6 @@ import { useClientMutation } from '../../hooks/useClientMutation';
 import { showError, showSuccess } from '../../notifications';
 import { IntakeAnswers } from './IntakeAnswers';
 
-const ERROR_MESSAGES = {
-  invalid_state: 'This form has already been accepted or dismissed. Reload the page to see which.',
-};
-
 export function IntakeReviewPage() {
   const { formId } = useParams();
   const query = useQuery({
@@ -78,10 +74,10 @@ function ReviewActions({ form }) {
   const accept = useClientMutation({
     mutationFn: () => acceptIntakeForm(apiClient, form.id),
     onSuccess: () => {
-      showSuccess('Intake form accepted');
+      showSuccess('Intake form accepted.');
       navigate(clientPath);
     },
-    onError: error => showError(getErrorMessage(error, ERROR_MESSAGES)),
+    onError: error => showError(getErrorMessage(error)),
   });
   const dismiss = useClientMutation({
     mutationFn: () => dismissIntakeForm(apiClient, form.id),
@@ -112,7 +108,6 @@ function ReviewActions({ form }) {
           confirmLabel="Dismiss form"
           cancelLabel="Keep form"
           mutation={dismiss}
-          describeError={error => getErrorMessage(error, ERROR_MESSAGES)}
           onClose={dismissal.close}
         >
           Do this if the wrong person filled it in. The client’s file stays as it is, and the form

@@ -1,10 +1,10 @@
 import { formatDate } from '../../../../src/utils/dates';
 
 export const INTAKE_STATUSES = {
-  sent: { label: 'Link created', tone: 'neutral' },
-  received: { label: 'To review', tone: 'primary' },
-  accepted: { label: 'Accepted', tone: 'success' },
-  dismissed: { label: 'Dismissed', tone: 'neutral' },
+  sent: { label: 'Link created', color: 'neutral' },
+  received: { label: 'To review', color: 'primary' },
+  accepted: { label: 'Accepted', color: 'success' },
+  dismissed: { label: 'Dismissed', color: 'neutral' },
 };
 
 export function hasAnswers(form) {

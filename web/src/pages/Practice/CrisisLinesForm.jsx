@@ -6,9 +6,9 @@ import { ArrowUp, Plus, Trash2 } from 'lucide-react';
 import { replaceCrisisLines } from '../../../../src/api/team';
 import { apiClient } from '../../apiClient';
 import { Notice } from '../../components/Notice';
+import { UnsavedChangesPrompt } from '../../components/UnsavedChangesPrompt';
 import { getErrorMessage } from '../../errors';
 import { PRACTICE_QUERY_KEY } from '../../hooks/usePractice';
-import { useUnsavedChangesPrompt } from '../../hooks/useUnsavedChangesPrompt';
 import { showSuccess } from '../../notifications';
 import classes from './CrisisLinesForm.module.css';
 
@@ -71,7 +71,6 @@ export function CrisisLinesForm({ crisisLines }) {
     validate: RULES,
   });
   const hasChanges = JSON.stringify(form.values) !== JSON.stringify(form.getInitialValues());
-  useUnsavedChangesPrompt(hasChanges);
 
   const save = useMutation({
     mutationFn: ({ lines }) =>
@@ -111,6 +110,7 @@ export function CrisisLinesForm({ crisisLines }) {
           </Button>
         </Group>
       </Stack>
+      {hasChanges && <UnsavedChangesPrompt />}
     </Card>
   );
 }

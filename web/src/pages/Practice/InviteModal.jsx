@@ -1,10 +1,10 @@
-import { Button, Checkbox, Stack, TextInput } from '@mantine/core';
+import { Checkbox, Stack, TextInput } from '@mantine/core';
 import { hasLength, isEmail, useForm } from '@mantine/form';
 import { inviteMember } from '../../../../src/api/team';
 import { apiClient } from '../../apiClient';
-import { FormActions } from '../../components/FormActions';
 import { FormModal } from '../../components/FormModal';
 import { Notice } from '../../components/Notice';
+import { SubmitActions } from '../../components/SubmitActions';
 import { getErrorMessage } from '../../errors';
 import { InvitationLinkModal } from './InvitationLinkModal';
 import { useTeamMutation } from './useTeamMutation';
@@ -38,7 +38,7 @@ export function InviteModal({ onClose }) {
     );
   }
   return (
-    <FormModal opened onClose={onClose} title="Invite a colleague" isDirty={form.isDirty()}>
+    <FormModal onClose={onClose} title="Invite a colleague" isDirty={form.isDirty()}>
       <Stack component="form" noValidate onSubmit={form.onSubmit(member => invite.mutate(member))}>
         <TextInput
           label="Full name"
@@ -55,11 +55,7 @@ export function InviteModal({ onClose }) {
         {invite.isError && !EMAIL_ERRORS[invite.error.code] && (
           <Notice color="danger">{getErrorMessage(invite.error)}</Notice>
         )}
-        <FormActions>
-          <Button type="submit" loading={invite.isPending}>
-            Create invitation link
-          </Button>
-        </FormActions>
+        <SubmitActions label="Create invitation link" mutation={invite} onCancel={onClose} />
       </Stack>
     </FormModal>
   );

@@ -1,7 +1,7 @@
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
-import { usePractice } from '../../hooks/usePractice';
+import { formatTimeZone, usePractice } from '../../hooks/usePractice';
 import { CrisisLinesForm } from './CrisisLinesForm';
 import { TeamSection } from './TeamSection';
 
@@ -12,7 +12,7 @@ export function PracticePage() {
   return (
     <Page
       title="Practice"
-      subtitle={practice && `${practice.name} · ${practice.timeZone.replaceAll('_', ' ')} time`}
+      subtitle={practice && `${practice.name} · ${formatTimeZone(practice.timeZone)} time`}
       maxWidth={820}
     >
       <TeamSection />

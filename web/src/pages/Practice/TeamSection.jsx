@@ -1,8 +1,10 @@
-import { Badge, Button, Card, Group } from '@mantine/core';
+import { Anchor, Badge, Button, Card, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { UserPlus } from 'lucide-react';
+import { Link } from 'react-router';
 import { fetchTeam } from '../../../../src/api/team';
+import { formatCount } from '../../../../src/utils/plural';
 import { apiClient } from '../../apiClient';
 import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { ListRow } from '../../components/ListRow';
@@ -24,6 +26,7 @@ const STATUS_BADGES = {
 function MemberRow({ member }) {
   const isCurrentUser = useCurrentUser().id === member.id;
   const badge = STATUS_BADGES[member.status];
+  const needsHandover = member.status === 'deactivated' && member.upcomingAppointmentCount > 0;
 
   return (
     <ListRow
@@ -35,7 +38,23 @@ function MemberRow({ member }) {
           {badge && <Badge color={badge.color}>{badge.label}</Badge>}
         </Group>
       }
-      subtitle={member.email}
+      subtitle={
+        <>
+          {member.email}
+          {needsHandover && (
+            <Anchor
+              component={Link}
+              to={`/calendar?view=month&counsellorId=${member.id}`}
+              inherit
+              fw={600}
+              display="block"
+            >
+              {formatCount(member.upcomingAppointmentCount, 'upcoming appointment')} to cancel or
+              hand over
+            </Anchor>
+          )}
+        </>
+      }
       trailing={!isCurrentUser && <MemberMenu member={member} />}
     />
   );
