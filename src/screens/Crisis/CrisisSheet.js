@@ -80,6 +80,7 @@ export function CrisisSheet({ onClose }) {
             <Banner
               icon={PhoneOff}
               message={`This device can’t make calls. Dial ${undialledNumber} from another phone.`}
+              style={styles.banner}
             />
           ) : (
             <Text variant="secondary" maxFontSizeMultiplier={1.3}>
@@ -112,5 +113,6 @@ const createStyles = colors =>
     handle: { width: 40, backgroundColor: colors.border },
     content: { flex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
     heading: { gap: 2 },
+    banner: { marginTop: SPACING.xs },
     lines: { gap: SPACING.md },
   });

@@ -16,7 +16,7 @@ const SPEECH_STATES = {
   checking: { subtitle: 'Checking…' },
   ready: { subtitle: 'English (Australia)', badge: { label: 'Ready', tone: 'success' } },
   modelRequired: {
-    subtitle: 'Needs a one-time download before you can record',
+    subtitle: 'Needs a download',
     badge: { label: 'Not ready', tone: 'warning' },
   },
   downloading: {

@@ -15,7 +15,7 @@ export function SessionCardHeading({ overline, overlineColor = 'primary', client
         <Text variant="overline" color={overlineColor} maxFontSizeMultiplier={1.5}>
           {overline}
         </Text>
-        <Text variant="title" style={styles.name}>
+        <Text variant="title" maxFontSizeMultiplier={1.5} style={styles.name}>
           {client.fullName}
         </Text>
         <Text variant="secondary">{detail}</Text>
