@@ -1,11 +1,11 @@
 """Loads settings for operator commands, and reports each failure in one line."""
 
-import asyncio
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
 from typing import TypeVar
 
 import typer
+import uvloop
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
 from sqlalchemy.exc import ArgumentError, DBAPIError
@@ -59,4 +59,4 @@ def run_operation(operation: Callable[[ServerContext], Awaitable[T]]) -> T:
             await context.engine.dispose()
 
     with exit_on_error():
-        return asyncio.run(run_with_context())
+        return uvloop.run(run_with_context())

@@ -36,6 +36,7 @@ LIMITS_BY_PATH = {
     "/auth/login": SIGN_IN_LIMIT,
     "/auth/mfa": SIGN_IN_LIMIT,
     "/account/password": SIGN_IN_LIMIT,
+    "/account/passkeys/options": SIGN_IN_LIMIT,
     "/invitations/open": INVITATION_LIMIT,
     "/invitations/accept": INVITATION_LIMIT,
     "/intake/open": INTAKE_LIMIT,

@@ -14,6 +14,7 @@ from stillnote.operations.production import create_production_app, create_server
 from stillnote.operations.rate_limits import (
     INTAKE_LIMIT,
     LIMITS_BY_PATH,
+    SIGN_IN_LIMIT,
     WINDOW_DURATION,
     get_client_address,
 )
@@ -60,6 +61,14 @@ async def test_request_over_the_limit_is_refused(app):
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
     assert "Retry-After" in response.headers
+
+
+@pytest.mark.parametrize("path", ["/account/password", "/account/passkeys/options"])
+async def test_password_confirmation_shares_the_sign_in_limit(app, path):
+    for _ in range(SIGN_IN_LIMIT.max_request_count):
+        await post_request(app, path="/auth/login")
+
+    assert (await post_request(app, path=path)).status_code == 429
 
 
 async def test_limit_resets_after_the_window(app):
