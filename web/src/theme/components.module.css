@@ -86,7 +86,7 @@
 
 .notification {
   border: 1px solid var(--color-control-border);
-  box-shadow: 0 8px 24px light-dark(rgb(15 23 42 / 16%), rgb(0 0 0 / 60%));
+  box-shadow: 0 8px 24px rgb(0 0 0 / 25%);
 }
 
 .notificationIcon {

@@ -101,6 +101,12 @@
   color: var(--color-success);
 }
 
+/* The dark palette's primary is green too, so there a finished session is grey. */
+[data-mantine-color-scheme='dark'] .done {
+  --fc-event-bg-color: var(--color-border);
+  color: var(--color-text-secondary);
+}
+
 .cancelled {
   --fc-event-bg-color: var(--color-background);
   color: var(--color-text-secondary);
