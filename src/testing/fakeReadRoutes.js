@@ -38,11 +38,14 @@ export const READ_ROUTES = {
       })),
   }),
   'GET /clients': ({ data }) =>
-    data.clients.map(({ id, fullName, pronouns, status }) => ({
+    data.clients.map(({ id, fullName, pronouns, status, dateOfBirth }) => ({
       id,
       fullName,
       pronouns,
       status,
+      dateOfBirth: data.clients.some(other => other.id !== id && other.fullName === fullName)
+        ? dateOfBirth
+        : null,
       nextAppointmentAt: data.appointments.find(({ client }) => client.id === id)?.startsAt ?? null,
     })),
   'GET /clients/:id': ({ data, params }) => {

@@ -38,6 +38,11 @@ export function formatDate(date) {
   return format(parseDate(date), 'd MMM yyyy');
 }
 
+/** 'Born 4 Mar 1980', or null without a date. */
+export function describeBirth(dateOfBirth) {
+  return dateOfBirth ? `Born ${formatDate(dateOfBirth)}` : null;
+}
+
 /** 'Today, 8:30 am' or 'Tue 5 Jan, 8:30 am' */
 export function formatDayAndTime(date, now) {
   const relativeName = RELATIVE_DAY_NAMES[differenceInCalendarDays(date, now)];

@@ -1,4 +1,4 @@
-import { formatDayAndTime } from '../../src/utils/dates';
+import { describeBirth, formatDayAndTime } from '../../src/utils/dates';
 import { normalizeSearchText } from '../../src/utils/search';
 
 function normalizeName(name) {
@@ -22,9 +22,9 @@ export function findSameNameClient(clients, fullName, ownId) {
 }
 
 /** The line under a name in search results, which tells two clients of one name apart. */
-export function describeSearchResult({ pronouns, nextAppointmentAt }) {
+export function describeSearchResult({ dateOfBirth, pronouns, nextAppointmentAt }) {
   const booking = nextAppointmentAt
     ? `Next: ${formatDayAndTime(nextAppointmentAt, Date.now())}`
     : 'Nothing booked';
-  return [pronouns, booking].filter(Boolean).join(' · ');
+  return [describeBirth(dateOfBirth), pronouns, booking].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import computed_field
@@ -11,6 +11,8 @@ from stillnote.schemas import ApiModel, UtcDatetime
 
 class ClientListItem(ClientReference):
     status: ClientStatus
+    # Set only when another client has the same name, so that the two can be told apart.
+    date_of_birth: date | None
     next_appointment_at: datetime | None
 
 

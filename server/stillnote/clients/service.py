@@ -1,4 +1,5 @@
 import unicodedata
+from collections import Counter
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -9,7 +10,7 @@ from stillnote.appointments.models import Appointment, AppointmentStatus
 from stillnote.audit.models import AuditAction
 from stillnote.audit.service import AuditEntry, commit_with_audit
 from stillnote.auth.caller import Caller
-from stillnote.clients.models import CLIENT_FULL_NAME, CLIENT_PRONOUNS, Client
+from stillnote.clients.models import CLIENT_DATE_OF_BIRTH, CLIENT_FULL_NAME, CLIENT_PRONOUNS, Client
 from stillnote.clients.profile import ClientReference, decrypt_client_reference
 from stillnote.clients.schemas import ClientListItem
 from stillnote.clock import get_current_time
@@ -53,20 +54,29 @@ async def list_clients(database: AsyncSession, caller: Caller) -> list[ClientLis
             col(Client.full_name),
             col(Client.pronouns),
             col(Client.status),
+            col(Client.date_of_birth),
             next_appointments.c.starts_at,
         )
         .outerjoin(next_appointments, next_appointments.c.client_id == Client.id)
         .where(col(Client.practice_id) == caller.practice_id)
     )
+    cipher = caller.cipher
+    named_rows = [(cipher.decrypt(CLIENT_FULL_NAME, row.id, row.full_name), row) for row in rows]
+    name_counts = Counter(full_name.casefold() for full_name, _ in named_rows)
     clients = [
         ClientListItem(
-            id=client_id,
-            full_name=caller.cipher.decrypt(CLIENT_FULL_NAME, client_id, full_name),
-            pronouns=caller.cipher.decrypt(CLIENT_PRONOUNS, client_id, pronouns),
-            status=status,
-            next_appointment_at=next_appointment_at,
+            id=row.id,
+            full_name=full_name,
+            pronouns=cipher.decrypt(CLIENT_PRONOUNS, row.id, row.pronouns),
+            status=row.status,
+            date_of_birth=(
+                cipher.decrypt_optional(CLIENT_DATE_OF_BIRTH, row.id, row.date_of_birth)
+                if name_counts[full_name.casefold()] > 1
+                else None
+            ),
+            next_appointment_at=row.starts_at,
         )
-        for client_id, full_name, pronouns, status, next_appointment_at in rows
+        for full_name, row in named_rows
     ]
     entry = AuditEntry(AuditAction.VIEW, "clientList", caller.practice_id)
     await commit_with_audit(database, caller, entry)

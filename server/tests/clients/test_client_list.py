@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 from stillnote.appointments.models import AppointmentStatus
 from stillnote.clock import get_current_time
@@ -12,6 +12,19 @@ async def test_clients_are_sorted_by_name_whatever_the_case_or_accent(phone, fac
 
     expected = ["de Vries", "Élodie Roy", "Finn Walsh", "Zara Ali"]
     assert [client["fullName"] for client in clients] == expected
+
+
+async def test_only_clients_who_share_a_name_are_listed_with_a_date_of_birth(phone, factory):
+    for full_name, year in (("Ann Lee", 1970), ("Sam Roy", 1980), ("Sam Roy", 1990)):
+        await factory.create_client(full_name=full_name, date_of_birth=date(year, 3, 4))
+
+    clients = (await phone.get("/clients")).json()
+
+    assert {(client["fullName"], client["dateOfBirth"]) for client in clients} == {
+        ("Ann Lee", None),
+        ("Sam Roy", "1980-03-04"),
+        ("Sam Roy", "1990-03-04"),
+    }
 
 
 async def test_another_practices_clients_are_not_listed(phone, other_factory):

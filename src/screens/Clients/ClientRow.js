@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { formatDay, formatDayAndTime } from '../../utils/dates';
+import { describeBirth, formatDay, formatDayAndTime } from '../../utils/dates';
 
 function describeNextAppointment(startsAt, now) {
   if (startsAt === null) {
@@ -17,7 +17,11 @@ function describeNextAppointment(startsAt, now) {
 
 export const ClientRow = memo(function ClientRowContent({ client, now, onOpen }) {
   const isClosed = client.status === 'closed';
-  const details = [client.pronouns, describeNextAppointment(client.nextAppointmentAt, now)];
+  const details = [
+    describeBirth(client.dateOfBirth),
+    client.pronouns,
+    describeNextAppointment(client.nextAppointmentAt, now),
+  ];
   return (
     <ListRow
       leading={<Avatar name={client.fullName} />}

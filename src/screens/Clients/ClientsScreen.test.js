@@ -22,6 +22,15 @@ test('the header counts only active clients', async () => {
   expect(screen.getByText('1 active')).toBeOnTheScreen();
 });
 
+test('two clients of one name are told apart by date of birth', async () => {
+  await renderClients([
+    buildClient({ fullName: 'Sam Roy', dateOfBirth: '1980-03-04' }),
+    buildClient({ fullName: 'Sam Roy', dateOfBirth: '1990-03-04' }),
+  ]);
+
+  expect(screen.getByRole('button', { name: /^Sam Roy, Born 4 Mar 1990/ })).toBeOnTheScreen();
+});
+
 test('a search narrows the list, offline too', async () => {
   const { setOnline } = await renderClients();
   await setOnline(false);
