@@ -3,18 +3,14 @@ import { setTimeout as delay } from 'node:timers/promises';
 import concurrently from 'concurrently';
 
 import { DATABASE_URL, PYTHON_PATH, ROOT_DIRECTORY } from './environment.mjs';
+import { isApiReady } from './health.mjs';
 
 const API_URL = 'http://localhost:8000';
 const WEB_ORIGIN = 'http://localhost:5174';
 const POLL_INTERVAL_MS = 300;
 
 async function waitForApi() {
-  const isReady = () =>
-    fetch(`${API_URL}/health`).then(
-      response => response.ok,
-      () => false,
-    );
-  while (!(await isReady())) {
+  while (!(await isApiReady(API_URL))) {
     await delay(POLL_INTERVAL_MS, null, { ref: false });
   }
 }

@@ -9,6 +9,7 @@ import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
 
 import { DATABASE_URL, PYTHON_PATH, ROOT_DIRECTORY } from '../../dev/environment.mjs';
+import { isApiReady } from '../../dev/health.mjs';
 
 // Below the ephemeral range, where an outgoing connection could take a port before the server binds.
 const MIN_PORT = 20_000;
@@ -62,13 +63,10 @@ export async function startApiServer() {
   const exit = once(child, 'exit');
   [child.stdout, child.stderr].forEach(stream => stream.on('data', data => (log += data)));
 
-  const isReady = () =>
-    fetch(`${url}/health`).then(
-      response => response.ok,
-      () => false,
-    );
   await Promise.race([
-    expect.poll(isReady, { timeout: STARTUP_TIMEOUT_MS, intervals: [250] }).toBe(true),
+    expect
+      .poll(() => isApiReady(url), { timeout: STARTUP_TIMEOUT_MS, intervals: [250] })
+      .toBe(true),
     exit.then(() => Promise.reject(new Error(`dev.server exited during startup:\n${log}`))),
   ]);
 

@@ -32,3 +32,8 @@ export async function fetchSession(apiClient) {
 export async function submitLogout(apiClient) {
   await apiClient.post('/auth/logout');
 }
+
+/** True if `error` from `submitSecondFactor` makes the challenge unusable, so sign-in must restart. */
+export function isChallengeEnded(error) {
+  return error.code === 'challenge_expired' || error.code === 'account_locked';
+}

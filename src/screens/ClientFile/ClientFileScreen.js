@@ -17,8 +17,7 @@ import { useNow } from '../../hooks/useNow';
 import { TAB_NAVIGATOR_PROPS } from '../../navigation/tabNavigatorProps';
 import { getClientFileKey, selectClientFile, selectClients } from '../../store/cache/cacheSlice';
 import { refreshClientFile } from '../../store/cache/cacheThunks';
-import { getAge } from '../../utils/dates';
-import { formatCount } from '../../utils/plural';
+import { describeClient } from '../../utils/clients';
 import { ConsentsTab } from './ConsentsTab';
 import { DocumentsTab } from './DocumentsTab';
 import { ProfileTab } from './ProfileTab';
@@ -32,11 +31,6 @@ const TABS = [
   { name: 'Documents', icon: FolderIcon, Content: DocumentsTab },
   { name: 'Summaries', icon: FileText, Content: SummariesTab },
 ];
-
-function describeClient({ pronouns, dateOfBirth }, now) {
-  const age = dateOfBirth && formatCount(getAge(dateOfBirth, now), 'year');
-  return [pronouns, age].filter(Boolean).join(' · ');
-}
 
 export function ClientFileScreen({ navigation, route }) {
   const { clientId } = route.params;

@@ -1,4 +1,9 @@
-import { registerBiometricKey, submitLogin, submitSecondFactor } from '../../api/auth';
+import {
+  isChallengeEnded,
+  registerBiometricKey,
+  submitLogin,
+  submitSecondFactor,
+} from '../../api/auth';
 import { unlocked } from '../lock/lockSlice';
 import { promptForSignature, runSystemPrompt } from '../lock/lockThunks';
 import {
@@ -11,9 +16,6 @@ import {
   signedIn,
   signedOut,
 } from './authSlice';
-
-// After these errors the challenge is unusable, so sign-in starts again.
-const CHALLENGE_ENDING_CODES = ['challenge_expired', 'account_locked'];
 
 export function verifyPassword({ email, password }) {
   return async (dispatch, getState, { apiClient, device }) => {
@@ -40,7 +42,7 @@ function verifySecondFactor(proof) {
       const session = { id: sessionId, token, expiresAt, clockOffsetMs };
       dispatch(secondFactorAccepted({ user, session }));
     } catch (error) {
-      if (!CHALLENGE_ENDING_CODES.includes(error.code)) {
+      if (!isChallengeEnded(error)) {
         throw error;
       }
       dispatch(signedOut({ reason: error.code }));

@@ -5,8 +5,7 @@ import { CalendarPlus, Download } from 'lucide-react';
 import { Link, Navigate, useNavigate, useParams } from 'react-router';
 
 import { fetchClientFile } from '../../../../src/api/clients';
-import { getAge } from '../../../../src/utils/dates';
-import { formatCount } from '../../../../src/utils/plural';
+import { describeClient } from '../../../../src/utils/clients';
 import { apiClient } from '../../apiClient';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
@@ -26,11 +25,6 @@ const TABS = [
   { value: 'summaries', label: 'Summaries', Panel: SummariesTab },
 ];
 
-function describeClient({ pronouns, dateOfBirth }) {
-  const age = dateOfBirth && formatCount(getAge(dateOfBirth, Date.now()), 'year');
-  return [pronouns, age].filter(Boolean).join(' · ');
-}
-
 export function ClientRecordPage() {
   const { clientId, tab = 'profile' } = useParams();
   const navigate = useNavigate();
@@ -48,7 +42,7 @@ export function ClientRecordPage() {
     <Page
       title={client?.fullName ?? 'Client'}
       documentTitle="Client"
-      subtitle={client && describeClient(client)}
+      subtitle={client && describeClient(client, Date.now())}
       back={{ to: '/clients', label: 'Clients' }}
       actions={client && <RecordActions client={client} />}
     >

@@ -1,12 +1,10 @@
 import { startAuthentication } from '@simplewebauthn/browser';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { submitLogin, submitSecondFactor } from '../../../../src/api/auth';
+import { isChallengeEnded, submitLogin, submitSecondFactor } from '../../../../src/api/auth';
 import { apiClient } from '../../apiClient';
 import { SESSION_QUERY_KEY } from '../../queryClient';
 import { getDeviceId, getDeviceName } from '../../session/device';
-
-const CHALLENGE_ENDING_CODES = ['challenge_expired', 'account_locked'];
 
 export function useSignIn() {
   const queryClient = useQueryClient();
@@ -36,7 +34,7 @@ export function useSignIn() {
     onSuccess: session => queryClient.setQueryData(SESSION_QUERY_KEY, session),
     onError: secondFactorError => {
       setError(secondFactorError);
-      if (CHALLENGE_ENDING_CODES.includes(secondFactorError.code)) {
+      if (isChallengeEnded(secondFactorError)) {
         setChallenge(null);
       }
     },
